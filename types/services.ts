@@ -1,0 +1,32 @@
+// Everything that an entry point hands to the app.
+import type { Cryptography, KeyValueStore, SecretStore } from './storage';
+
+export interface Clock {
+  now(): Date;
+  timeZone(): string;
+}
+
+/** Starts listening, and returns the function that stops it. */
+export type Signal = (listener: () => void) => () => void;
+
+/** What the session, the store and sync need. None of it touches React Native, so they also run in Node. */
+export interface DataServices {
+  apiUrl: string;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  storage: KeyValueStore;
+  secrets: SecretStore;
+  crypto: Cryptography;
+  clock: Clock;
+  onOnline: Signal;
+  onForeground: Signal;
+}
+
+export interface Services extends DataServices {
+  /** The phone's country, as two capital letters. */
+  region(): string | null;
+  /** Rejects when nothing on the phone can open it, as with `tel:` on a tablet. */
+  openUrl(url: string): Promise<void>;
+  /** Shows one of our own web pages without leaving the app. */
+  openPage(url: string): Promise<void>;
+  haptics: { tick(): void; nudge(): void };
+}
