@@ -1,0 +1,90 @@
+// Naming Emotions: from body clues and urges to a word for the feeling.
+import type { SkillText } from '@/types/skill';
+
+export const namingEmotions: SkillText = {
+  id: 'naming-emotions',
+  title: 'Naming Emotions',
+  icon: 'pricetag-outline',
+  summary: 'Find a word for what you feel. A feeling with a name is often a little easier to hold.',
+  whenToUse:
+    "When all you know is that you feel bad, numb or stirred up, or when someone asks what's wrong and you can't say.",
+  example:
+    'Priya feels awful after scrolling through a friend\'s holiday photos. She notices a tight jaw and the thought "Why not me?" She calls it envy, and it seems a bit less huge.',
+  keywords: [
+    'name it',
+    'label emotions',
+    'what am I feeling',
+    'numb',
+    'confused',
+    'feel bad',
+    'feelings',
+    'identify',
+    'upset',
+    'describing emotions',
+  ],
+  cautions: [],
+  isIntro: true,
+  steps: [
+    {
+      kind: 'timed',
+      title: 'Look for clues',
+      text: 'Notice your face, throat, chest and stomach, one at a time. Is anything tight, hot, heavy or fluttery? Finding nothing is okay too.',
+      seconds: 30,
+    },
+    {
+      kind: 'choose',
+      title: 'What I want to do',
+      text: 'Feelings usually push us to do something, and that can hint at their name. Which push is closest right now?',
+      options: [
+        'Run or avoid',
+        'Argue or lash out',
+        'Curl up or cry',
+        'Hide my face',
+        'Say sorry',
+        'Push something away',
+        'Hold on to someone',
+        'Have what they have',
+        'Smile or get closer',
+        "I can't tell",
+      ],
+    },
+    {
+      kind: 'choose',
+      title: 'The closest words',
+      text: 'Pick any words that come close. A guess is enough, and you can feel several things at once.',
+      options: [
+        'Afraid',
+        'Angry',
+        'Sad',
+        'Ashamed',
+        'Guilty',
+        'Disgusted',
+        'Jealous',
+        'Envious',
+        'Happy',
+        'Loving',
+        'Numb',
+        'Not sure yet',
+      ],
+      multiple: true,
+    },
+    {
+      kind: 'choose',
+      title: 'How big it is',
+      text: 'Annoyed and furious are both anger, in different sizes. What size is your strongest feeling?',
+      options: ['A flicker', 'Noticeable', 'Strong', 'Almost too much'],
+    },
+    {
+      kind: 'write',
+      title: 'In one sentence',
+      text: 'Put it together. Start with "I notice I feel", then add what set it off, if you know.',
+      sample: 'I notice I feel sad and a bit envious. It began when I saw the photos.',
+    },
+    {
+      kind: 'timed',
+      title: 'Say its name',
+      text: "Say the feeling's name a few times, softly or in your head. You don't have to fix it or explain it just now.",
+      seconds: 20,
+    },
+  ],
+};
