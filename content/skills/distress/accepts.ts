@@ -1,0 +1,100 @@
+// ACCEPTS: distraction, one letter a step. Its sensations are vivid and never painful.
+import type { SkillText } from '@/types/skill';
+
+export const accepts: SkillText = {
+  id: 'accepts',
+  title: 'Distract with ACCEPTS',
+  icon: 'shuffle-outline',
+  summary: 'Seven ways to give your mind somewhere else to be until the worst has eased.',
+  whenToUse:
+    "When a feeling or an urge is too strong to face and the problem can't be fixed right now. It is a short break, and you can come back to the problem later.",
+  example:
+    'It is midnight and Jo badly wants to ring her ex. She pairs up all her socks, puts on a comedy and lists animals from A to Z. Half an hour goes by without the call.',
+  keywords: [
+    'accepts',
+    'distract',
+    'distraction',
+    'urge',
+    'self-harm',
+    "can't stop thinking",
+    'take my mind off',
+    'spiralling',
+    'spiraling',
+    'crisis',
+    'overthinking',
+    'craving',
+  ],
+  cautions: ['PA'],
+  isIntro: false,
+  steps: [
+    {
+      kind: 'choose',
+      title: 'Activities',
+      text: 'Pick one thing to keep your hands busy, and start it. There are seven ideas here. Stay with any that holds your attention, and skip the rest.',
+      options: [
+        'Wash a few dishes',
+        'Play a puzzle game',
+        'Fold some clothes',
+        'Doodle on paper',
+        'Make the bed',
+      ],
+    },
+    {
+      kind: 'choose',
+      title: 'Contributing',
+      text: 'Do one small, kind thing for someone else. Which is easiest from where you are?',
+      options: [
+        'Send a thank-you text',
+        'Ask a friend about their day',
+        'Feed a pet or water a plant',
+        'Do a chore for someone',
+      ],
+    },
+    {
+      kind: 'read',
+      title: 'Comparisons',
+      text: 'Think of another hard day that you got to the end of. This one still counts as hard. If comparing makes you feel worse, move on.',
+    },
+    {
+      kind: 'choose',
+      title: 'Emotions',
+      text: 'Put on something with a different mood from the one you are in.',
+      options: [
+        'A funny video',
+        'A song with a bounce',
+        'A gentle, familiar show',
+        'Clips of animals',
+        'A gripping story',
+      ],
+    },
+    {
+      kind: 'timed',
+      title: 'Pushing away',
+      text: 'Picture the problem as a heavy bag. See yourself set it down outside the door. Tell it, "Later. Not now."',
+      seconds: 20,
+    },
+    {
+      kind: 'timed',
+      title: 'Thoughts',
+      text: 'Name a food that starts with A. Then B, then C. Skip any letter that you get stuck on.',
+      seconds: 60,
+    },
+    {
+      kind: 'choose',
+      title: 'Sensations',
+      text: 'Give your senses something bold to notice. It should never hurt.',
+      options: [
+        'Suck a strong mint',
+        'Taste something sour',
+        'Smell coffee or soap',
+        'Sip a cold drink',
+        'Feel fresh air on my face',
+      ],
+    },
+    {
+      kind: 'read',
+      title: 'When the break ends',
+      text: 'Keep going with whichever idea held you best. The problem can wait until you are steadier. If you don\'t feel safe, tap "I\'m struggling" to reach someone.',
+    },
+  ],
+};
