@@ -30,11 +30,11 @@ export const accepts: SkillText = {
     {
       kind: 'choose',
       title: 'Activities',
-      text: 'Pick one thing to keep your hands busy, and start it. There are seven ideas here. Stay with any that holds your attention, and skip the rest.',
+      text: 'Pick one thing to keep your hands busy, and start it. If it holds your attention, stay with it. If not, the next step has another idea.',
       options: [
-        'Wash a few dishes',
+        'Pair up some socks',
         'Play a puzzle game',
-        'Fold some clothes',
+        'Put a shelf in order',
         'Doodle on paper',
         'Make the bed',
       ],
@@ -53,7 +53,7 @@ export const accepts: SkillText = {
     {
       kind: 'read',
       title: 'Comparisons',
-      text: 'Think of another hard day that you got to the end of. This one still counts as hard. If comparing makes you feel worse, move on.',
+      text: 'Think of another hard day that you got through. You found a way then, even though it hurt. If comparing makes you feel worse, move on.',
     },
     {
       kind: 'choose',

@@ -8,7 +8,7 @@ export const adaptiveDenial: SkillText = {
   summary:
     'Tell yourself that the craving is for something harmless, and put off the real thing five minutes at a time.',
   whenToUse:
-    'When "never again" feels unbearable and reasoning with a craving only feeds it. This is a trick that you play on purpose.',
+    'When "never again" feels unbearable and reasoning with a craving only feeds it. This is a trick that you play on purpose. It isn\'t for hunger, or for medicine that you need.',
   example:
     'At six o\'clock Ray wants a beer. "What I\'m dying for," he announces, "is fizzy water with lime." He makes one with great ceremony. When the thought returns, he tells it, "Not for the next five minutes."',
   keywords: [

@@ -74,7 +74,7 @@ export const burningBridges: SkillText = {
     },
     {
       kind: 'timed',
-      title: 'Walk across it',
+      title: 'Picture it fully',
       text: 'Build that scene in as much detail as you can: the colours, the movement, the smell. This is where to go when a craving starts.',
       seconds: 45,
     },

@@ -30,13 +30,13 @@ export const improveTheMoment: SkillText = {
     {
       kind: 'timed',
       title: 'Imagery',
-      text: 'Picture a place where you could rest, real or made up. Notice its light and its sounds. Your eyes can stay open.',
+      text: 'Picture a calm, safe place, real or made up. Notice its light and its sounds. Your eyes can stay open.',
       seconds: 40,
     },
     {
       kind: 'choose',
       title: 'Meaning',
-      text: "What matters to you, even a little, on the far side of this? It is okay if you can't feel it right now.",
+      text: "What could be worth getting through this for, even a little? It is okay if you can't feel it right now.",
       options: [
         'Someone I love',
         'An animal who knows me',
@@ -54,7 +54,7 @@ export const improveTheMoment: SkillText = {
     {
       kind: 'breathing',
       title: 'Relaxing',
-      text: 'Let your teeth come apart and your forehead go smooth. Sink a little with each breath out.',
+      text: 'Unclench your jaw and let your forehead go smooth. Sink a little with each breath out.',
       pace: { in: 4, out: 6 },
       breaths: 4,
     },
@@ -67,10 +67,10 @@ export const improveTheMoment: SkillText = {
     {
       kind: 'choose',
       title: 'Vacation',
-      text: 'Plan a tiny holiday from coping, about 15 minutes long. Where will you take it?',
+      text: 'Give yourself 15 minutes off, with nothing to sort out. Where will you take it?',
       options: [
         'Under a blanket',
-        'In a warm shower',
+        'On the floor with cushions',
         'On the sofa with a show',
         'In a chair with a warm drink',
         'Right here, with music',

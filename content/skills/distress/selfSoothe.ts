@@ -33,7 +33,7 @@ export const selfSoothe: SkillText = {
       text: "Reach for something that feels kind on your skin. Use what is nearby, and skip any sense that doesn't suit you.",
       options: [
         'A blanket around me',
-        'A soft jumper',
+        'My softest clothes',
         'A pillow to hug',
         'Warm water on my hands',
         'A pet to stroke',

@@ -30,7 +30,7 @@ export const stop: SkillText = {
     {
       kind: 'timed',
       title: 'Stop',
-      text: 'If you are somewhere safe, hold still. Say nothing and send nothing. For these few seconds, the urge can be here without you acting on it.',
+      text: 'Hold still. Say nothing and send nothing. The urge can be here without you acting on it. If you are in danger where you are, get to safety first.',
       seconds: 10,
     },
     {

@@ -30,12 +30,12 @@ export const tipIntenseExercise: SkillText = {
     {
       kind: 'choose',
       title: 'Pick a movement',
-      text: 'Choose one that is safe for your body, here and now. Skip this skill if you are unwell, have barely eaten, or have had alcohol or drugs.',
+      text: 'Choose one that is safe for your body, here and now. Skip this skill if you are unwell, have a heart problem, have barely eaten, or have had alcohol or drugs.',
       options: [
         'March or jog on the spot',
-        'Walk fast',
+        'Walk fast, somewhere safe',
         'Dance hard',
-        'Star jumps',
+        'Jumping jacks',
         'Pump my arms while seated',
       ],
     },

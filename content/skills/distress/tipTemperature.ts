@@ -9,7 +9,7 @@ export const tipTemperature: SkillText = {
   whenToUse:
     "When a feeling is so strong that you can't think or take anything in. Any relief tends to be brief, so use it to reach your next safe step.",
   example:
-    "After a row, Priya is shaking and can't think. She sits down, leans forward and holds a cold, wet cloth over her eyes and cheeks. After two goes she feels steady enough to phone a friend.",
+    "After an argument, Priya is shaking and can't think. She sits down, leans forward and holds a cold, wet cloth over her eyes and cheeks. After two goes she feels steady enough to phone a friend.",
   keywords: [
     'tip',
     'tipp',
@@ -30,7 +30,7 @@ export const tipTemperature: SkillText = {
     {
       kind: 'read',
       title: 'Check it is safe for you',
-      text: 'Use Paced Breathing instead if you have a heart problem, an eating disorder or a cold allergy, or take medicine that affects your heart rate. Do the same if you have had alcohol or drugs.',
+      text: 'Skip this skill if you have a heart problem, an eating disorder or an allergy to cold. Skip it after alcohol, drugs or medicine that affects your heart rate. You can try Paced Breathing instead.',
     },
     {
       kind: 'choose',
@@ -46,18 +46,18 @@ export const tipTemperature: SkillText = {
     {
       kind: 'read',
       title: 'Sit and lean forward',
-      text: 'Sit down with it and lean forward a little. If you feel faint or anything hurts, stop. For chest pain, call your emergency number.',
+      text: 'Sit down if you can, and lean forward a little. If you feel faint or anything hurts, stop. For chest pain, call your emergency number.',
     },
     {
       kind: 'timed',
       title: 'Cool your face',
-      text: 'Hold your breath and put the cold on your closed eyes and cheeks. Count to 15, then take it away. Breathe sooner if you need to.',
+      text: 'Close your eyes and hold your breath. Get the cold onto your eyes and cheeks. Count to 15, then stop and breathe. Breathe sooner if you need to.',
       seconds: 20,
     },
     {
       kind: 'timed',
       title: 'Rest and breathe',
-      text: 'Lift your head slowly. Stay seated and breathe as you usually do. Feel the air on your wet skin.',
+      text: 'Lift your head slowly. Sit and breathe as you usually do. Feel the air on your wet skin.',
       seconds: 30,
     },
     {

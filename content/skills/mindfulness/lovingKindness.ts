@@ -9,7 +9,7 @@ export const lovingKindness: SkillText = {
   whenToUse:
     "When you feel hard towards yourself or other people. You don't have to feel warm for it to count, and you never have to include someone who harmed you.",
   example:
-    'Kind words for herself stick in Rosa\'s throat, so she starts with her old dog. "May you be safe. May you rest easy." After a while she tries, "May we both." That is as far as she goes today.',
+    'Kind words for herself stick in Rosa\'s throat, so she starts with her old dog. "May you be safe. May you feel at ease." After a while she tries, "May we both." That is as far as she goes today.',
   keywords: [
     'loving kindness',
     'metta',
@@ -44,7 +44,7 @@ export const lovingKindness: SkillText = {
       text: 'Pick the words that you could most nearly mean.',
       options: [
         'May you be safe and well',
-        'May you rest easy',
+        'May you feel at ease',
         'May today be gentle with you',
         'May you have what you need',
       ],
