@@ -6,16 +6,18 @@ const spell = (word: string) => word.replace(/[A-Z]/g, (letter) => keypad.charAt
 
 /** Null when the text is not one number: a guess could ring the wrong person in an emergency. */
 export function dialable(typed: string): string | null {
-  const number = plainText(typed)
+  const [written = '', extension] = plainText(typed)
     .toUpperCase()
+    .split(/[\s,]*(?:EXTENSION|EXT\.?|X)\s*(\d+)$/);
+  const number = written
     .replace(/^TEL:\s*/, '')
-    .replace(/(\d)[\s,]*(?:EXTENSION|EXT\.?|X)\s*(\d+)$/, '$1,$2')
     // "(0)" is the trunk prefix, which is left out after a country code.
     .replace(/^((?:\+|00)\s*\d{1,3})[\s-]*\(0\)/, '$1')
     // Letters are keypad digits only in a North American freephone number, as in 1-800-273-TALK.
     .replace(/^(?:\+?1[\s.-]?)?\(?8(\d)\1\)?(?:[\s.-]?[A-Z\d]){7}$/, spell)
     // One slash may follow an area code. Anywhere else it stands between two numbers.
-    .replace(/^(0[1-9]\d{1,4})\s*\//, '$1')
+    .replace(/^(0[1-9]\d{1,4})\s*\/(?=[\s\d-]{5})/, '$1')
     .replace(/[\s().-]/g, '');
-  return /^[+*#]?\d{2,17}#?(?:,+\d+)?$/.test(number) ? number : null;
+  if (!/^[+*#]?\d{2,17}#?$/.test(number)) return null;
+  return extension ? `${number},${extension}` : number;
 }
