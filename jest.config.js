@@ -1,0 +1,12 @@
+// Components and device adapters, as each phone platform loads them.
+const platform = (name) => ({
+  displayName: name,
+  preset: `jest-expo/${name}`,
+  testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/services/device/**/*.test.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  // These ship as ES modules or as untranspiled source.
+  transformIgnorePatterns: ['/node_modules/(?!@?react-native|@?expo|standard-navigation|d3-|internmap)'],
+});
+
+module.exports = { projects: [platform('ios'), platform('android')], testTimeout: 120_000 };
