@@ -1,4 +1,6 @@
 // Everything that an entry point hands to the app.
+import type { View } from 'react-native';
+
 import type { Cryptography, KeyValueStore, SecretStore } from './storage';
 
 export interface Clock {
@@ -29,4 +31,6 @@ export interface Services extends DataServices {
   /** Shows one of our own web pages without leaving the app. */
   openPage(url: string): Promise<void>;
   haptics: { tick(): void; nudge(): void };
+  /** Moves a screen reader to the view. */
+  focusOn(view: View): void;
 }

@@ -1,0 +1,28 @@
+// AES-256-GCM by the phone's own implementation.
+import { fromByteArray, toByteArray } from 'base64-js';
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData, randomUUID } from 'expo-crypto';
+
+import type { Cryptography } from '@/types/storage';
+
+const bytesOf = (text: string) => new TextEncoder().encode(text);
+
+export const cryptography: Cryptography = {
+  uuid: randomUUID,
+  newKey: async () => (await AESEncryptionKey.generate()).encoded('base64'),
+  async cipher(encodedKey) {
+    const key = await AESEncryptionKey.import(encodedKey, 'base64');
+    return {
+      async seal(text, label) {
+        const sealed = await aesEncryptAsync(bytesOf(text), key, { additionalData: bytesOf(label) });
+        return fromByteArray(await sealed.combined());
+      },
+      async open(encoded, label) {
+        // Android's fromCombined takes only bytes, though its type allows base64.
+        const sealed = AESSealedData.fromCombined(toByteArray(encoded));
+        return new TextDecoder().decode(
+          await aesDecryptAsync(sealed, key, { additionalData: bytesOf(label) }),
+        );
+      },
+    };
+  },
+};

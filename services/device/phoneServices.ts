@@ -1,0 +1,16 @@
+// The phone's real services.
+import { AccessibilityInfo } from 'react-native';
+
+import type { Services } from '@/types/services';
+
+import { portableServices } from './portableServices';
+import { secrets } from './secrets';
+import { storage } from './storage';
+
+export const phoneServices = (apiUrl: string): Services => ({
+  ...portableServices,
+  apiUrl,
+  storage,
+  secrets,
+  focusOn: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+});

@@ -1,0 +1,22 @@
+// The real services whose Expo modules need nothing that only a phone has.
+import { getCalendars, getLocales } from 'expo-localization';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Linking } from 'react-native';
+
+import type { Services } from '@/types/services';
+
+import { cryptography } from './cryptography';
+import { haptics } from './haptics';
+import { onForeground, onOnline } from './signals';
+
+export const portableServices = {
+  fetch: (url, init) => fetch(url, init),
+  crypto: cryptography,
+  clock: { now: () => new Date(), timeZone: () => getCalendars()[0].timeZone ?? 'UTC' },
+  region: () => getLocales()[0].regionCode,
+  onOnline,
+  onForeground,
+  haptics,
+  openUrl: (url) => Linking.openURL(url),
+  openPage: async (url) => void (await openBrowserAsync(url)),
+} satisfies Partial<Services>;
