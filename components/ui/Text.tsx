@@ -1,0 +1,39 @@
+// All text goes through here, so that it takes its size and colour from the tokens.
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import type { Ink } from '@/constants/colors';
+import { typography, type TextVariant } from '@/constants/typography';
+
+import { useColors } from './theme';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  ink?: Ink;
+  centred?: boolean;
+  /** Takes the rest of a row. */
+  fill?: boolean;
+}
+
+export function Text({ variant = 'body', ink = 'text', centred, fill, style, ...rest }: Props) {
+  const color = useColors()[ink];
+  return (
+    <NativeText
+      style={[
+        styles.wraps,
+        styles[variant],
+        centred && styles.centred,
+        fill && styles.fill,
+        { color },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  wraps: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  centred: { textAlign: 'center' },
+  fill: { flex: 1 },
+});
