@@ -25,7 +25,7 @@ export const give: SkillText = {
     'stay close',
   ],
   cautions: ['AB'],
-  isIntro: false,
+  isIntro: true,
   steps: [
     {
       kind: 'write',
