@@ -8,7 +8,7 @@ export interface Outcome {
   loser: Revision | null;
 }
 
-const supersedes = (newer: Revision, older: Revision) =>
+export const supersedes = (newer: Revision, older: Revision) =>
   newer.supersedes?.includes(older.mutationId) ?? false;
 
 function isLater(one: Revision, other: Revision) {

@@ -1,0 +1,17 @@
+// A request that did not succeed. Its message is fit to show.
+import type { ErrorCode } from '@middlewater/core/account';
+
+export type ApiErrorCode = ErrorCode | 'offline';
+
+export class ApiError extends Error {
+  override name = 'ApiError';
+  readonly code: ApiErrorCode;
+
+  constructor(code: ApiErrorCode, message: string) {
+    super(message);
+    this.code = code;
+  }
+}
+
+export const hasCode = (error: unknown, ...codes: ApiErrorCode[]): error is ApiError =>
+  error instanceof ApiError && codes.includes(error.code);

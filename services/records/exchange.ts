@@ -1,0 +1,120 @@
+// The store's side of sync: what is waiting to go, and what to do with the server's answers.
+import { supersedes } from '@middlewater/core/records/merge';
+import type { Revision, ServerRecord } from '@middlewater/core/records/wire';
+
+import { idOf } from './address';
+import type { Layers } from './layers';
+import { writesOf } from './outbox';
+import type { Address, OutboxEntry, ReplicaRecord } from './types';
+import type { Vault } from './vault';
+
+export const bookmarkName = 'sync';
+
+export interface Bookmark {
+  cursor: string | null;
+  /** Null until the first download has finished. */
+  lastSyncedAt: string | null;
+  serverLeadMs: number;
+}
+
+const covers = (one: Revision, other: Revision) =>
+  one.mutationId === other.mutationId || supersedes(one, other);
+const shown = ({ kind, key, write }: OutboxEntry) => ({ kind, key, data: write.data });
+const byId = (records: readonly ServerRecord[]) => new Map(records.map((record) => [idOf(record), record]));
+
+export function createExchange(vault: Vault, layers: Layers, stored: Bookmark | undefined) {
+  const { outbox, replica, inTurn, change } = layers;
+  let bookmark = stored ?? { cursor: null, lastSyncedAt: null, serverLeadMs: 0 };
+
+  const putAll = (entries: OutboxEntry[]) =>
+    change(entries.map(shown), async () => {
+      for (const entry of entries) await outbox.put(entry);
+    });
+
+  function withMarks(record: ServerRecord): ReplicaRecord {
+    const held = replica.get(record);
+    const writtenHere = [held, ...writesOf(outbox.get(record))].some(
+      (revision) => revision?.writtenHere && revision.mutationId === record.mutationId,
+    );
+    return { ...record, ...(writtenHere && { writtenHere }), ...(held?.seenHere && { seenHere: true }) };
+  }
+
+  function isNews(record: ServerRecord) {
+    const held = replica.get(record);
+    return held?.version !== record.version || held.mutationId !== record.mutationId;
+  }
+
+  function sendAgain({ kind, key, mutationId, updatedAt, data, supersedes, writtenHere }: ReplicaRecord) {
+    const write = { mutationId, baseVersion: 0, updatedAt, data, supersedes, writtenHere };
+    const queued = outbox.get({ kind, key });
+    return queued ? { ...queued, earlier: [write, ...queued.earlier] } : { kind, key, write, earlier: [] };
+  }
+
+  /** Takes these writes out of line. A newer revision of the same record stays pending. */
+  async function dequeue(mutationIds: ReadonlySet<string>) {
+    const isDone = ({ mutationId }: Revision) => mutationIds.has(mutationId);
+    const finished = outbox.all().filter((entry) => writesOf(entry).every(isDone));
+    await change(finished.map(shown), () => outbox.remove(finished));
+    const advanced = outbox.all().filter(({ earlier }) => earlier.some(isDone));
+    await putAll(
+      advanced.map((entry) => ({ ...entry, earlier: entry.earlier.filter((one) => !isDone(one)) })),
+    );
+  }
+
+  return {
+    bookmark: () => bookmark,
+    keepTotals: layers.keepTotals,
+
+    keepBookmark: (changed: Partial<Bookmark>) =>
+      inTurn(async () => {
+        await vault.write(bookmarkName, { ...bookmark, ...changed });
+        bookmark = { ...bookmark, ...changed };
+      }),
+
+    /** The next write of each changed record. */
+    waiting: () =>
+      outbox.all().map(({ kind, key, earlier, write, refusal }) => ({
+        kind,
+        key,
+        write: earlier[0] ?? write,
+        isRefused: earlier.length === 0 && refusal !== undefined,
+      })),
+
+    markSynced: (mutationIds: ReadonlySet<string>) => inTurn(() => dequeue(mutationIds)),
+
+    /** A refused write that has been edited since makes way for that edit. */
+    markRefused: (address: Address, mutationId: string, refusal: string) =>
+      inTurn(() => {
+        const entry = outbox.get(address);
+        return entry?.write.mutationId === mutationId
+          ? putAll([{ ...entry, refusal }])
+          : dequeue(new Set([mutationId]));
+      }),
+
+    /** Stores pulled records. Of two with one address, the later in the list stands. */
+    async absorb(records: readonly ServerRecord[]) {
+      if (records.length === 0) return;
+      await layers.whenWhole();
+      await inTurn(() => {
+        const news = [...byId(records).values()].filter(isNews).map(withMarks);
+        return change(news, () => replica.put(news));
+      });
+    },
+
+    holdsRecords: () => layers.whenWhole().then(() => replica.all().length > 0),
+
+    /** Given all that the server has, queues whatever this phone holds that is not among it. */
+    async queueMissing(everything: readonly ServerRecord[]) {
+      await layers.whenWhole();
+      await inTurn(() => {
+        const onServer = byId(everything);
+        const isCovered = (held: ReplicaRecord) =>
+          [onServer.get(idOf(held)), ...writesOf(outbox.get(held))].some((one) => one && covers(one, held));
+        const missing = replica.all().filter((held) => !isCovered(held));
+        return putAll(missing.map(sendAgain));
+      });
+    },
+  };
+}
+
+export type Exchange = ReturnType<typeof createExchange>;

@@ -1,0 +1,131 @@
+// The sync loop: send what is waiting, pull, and only then call it synced. docs/sync.md has the protocol.
+import { createStore } from 'zustand/vanilla';
+
+import { ApiError, hasCode } from '@/services/api/ApiError';
+import { calls } from '@/services/api/calls';
+import type { Send } from '@/services/api/http';
+import type { RecordStore } from '@/services/records/store';
+import { StoreError } from '@/services/records/StoreError';
+import type { DataServices } from '@/types/services';
+
+import { pull } from './pull';
+
+export interface SyncProgress {
+  syncing: boolean;
+  lastSyncedAt: string | null;
+  /** Why the last attempt stopped short. */
+  problem: ApiError | StoreError | null;
+  /** From 0 to 1 until this phone has downloaded the whole account once, and null from then on. */
+  firstDownload: number | null;
+}
+
+interface Connection {
+  send: Send;
+  serverLeadMs(): number | null;
+}
+
+const retryMs = 15_000;
+
+const asProblem = (error: unknown) =>
+  error instanceof ApiError || error instanceof StoreError
+    ? error
+    : new ApiError('unavailable', 'Syncing stopped part way. It will be tried again shortly.');
+
+export function createSync(store: RecordStore, { send, serverLeadMs }: Connection, services: DataServices) {
+  const { exchange } = store;
+  const { lastSyncedAt } = exchange.bookmark();
+  const state = createStore<SyncProgress>(() => ({
+    syncing: false,
+    lastSyncedAt,
+    problem: null,
+    firstDownload: lastSyncedAt === null ? 0 : null,
+  }));
+  // Writes that the server has taken, and that no pull has confirmed yet.
+  const answered = new Set<string>();
+  let running: Promise<void> | undefined;
+  let isWanted = false;
+  let retriesRefused = false;
+  let isStopped = false;
+
+  async function push() {
+    const waiting = exchange.waiting().filter(({ isRefused }) => retriesRefused || !isRefused);
+    retriesRefused = false;
+    for (const { kind, key, write } of waiting) {
+      if (answered.has(write.mutationId)) continue;
+      try {
+        await send(calls.write(kind, key, write));
+        answered.add(write.mutationId);
+      } catch (error) {
+        if (!hasCode(error, 'invalid', 'too_large', 'not_found', 'premium_required')) throw error;
+        await exchange.markRefused({ kind, key }, write.mutationId, error.message);
+      }
+    }
+  }
+
+  async function catchUp() {
+    const cursor = await pull(send, exchange, {
+      onStartOver: () => answered.clear(),
+      onProgress(fraction) {
+        if (state.getState().firstDownload !== null) state.setState({ firstDownload: fraction });
+      },
+    });
+    const now = services.clock.now().toISOString();
+    const lead = serverLeadMs() ?? exchange.bookmark().serverLeadMs;
+    await exchange.keepBookmark({ cursor, lastSyncedAt: now, serverLeadMs: lead });
+    await exchange.markSynced(answered);
+    answered.clear();
+    state.setState({ lastSyncedAt: now, firstDownload: null, problem: null });
+  }
+
+  async function round() {
+    // Without a cursor, the pull after a write could not tell that the server was restored in between.
+    if (exchange.bookmark().cursor !== null) await push();
+    await catchUp();
+    if (exchange.waiting().some(({ isRefused }) => retriesRefused || !isRefused)) isWanted = true;
+    else await exchange.keepTotals();
+  }
+
+  async function runWhileWanted() {
+    state.setState({ syncing: true });
+    do {
+      isWanted = false;
+      await round().catch((error: unknown) => state.setState({ problem: asProblem(error) }));
+    } while (isWanted && !isStopped);
+    running = undefined;
+    state.setState({ syncing: false });
+  }
+
+  async function request() {
+    isWanted = true;
+    if (!isStopped) await (running ??= runWhileWanted());
+  }
+
+  return {
+    state,
+    whenIdle: async () => running,
+
+    /** Also tries refused records again. It never rejects: what went wrong is the state's `problem`. */
+    now() {
+      retriesRefused = true;
+      return request();
+    },
+
+    /** Syncs on a save, on the connectivity event and on a timer, until the function that it gives is called. */
+    watch() {
+      const timer = setInterval(() => {
+        if (store.state.getState().pending > 0 || state.getState().problem) void request();
+      }, retryMs);
+      const stops = [
+        services.onOnline(() => void request()),
+        store.state.subscribe(({ edits }, before) => edits !== before.edits && void request()),
+      ];
+      return () => {
+        isStopped = true;
+        clearInterval(timer);
+        for (const stop of stops) stop();
+      };
+    },
+  };
+}
+
+export type Sync = ReturnType<typeof createSync>;
