@@ -9,7 +9,7 @@ export const actOrChange: SkillText = {
   whenToUse:
     "When a feeling is pushing you to do something and you aren't sure whether to trust it, or which skill to reach for.",
   example:
-    "A colleague takes credit for Noor's work. Her anger fits, but a furious reply to the whole team would backfire. She lets the urge go by and plans a private word.",
+    "A neighbour's van blocks Noor's car in again. Her anger fits, but a rude note on his windscreen would start a feud. She lets the urge go by and plans a word with him.",
   keywords: [
     'decision tree',
     'flowchart',
@@ -28,8 +28,8 @@ export const actOrChange: SkillText = {
     {
       kind: 'write',
       title: 'The feeling and its urge',
-      text: 'Write what you feel and what it is telling you to do. If the urge is to hurt yourself or anyone else, tap "I\'m struggling" for support now.',
-      sample: 'Anger. It wants me to reply to everyone and call him a liar.',
+      text: 'Write what you feel and what it is telling you to do. If the urge is to hurt yourself or anyone else, stop here and tap "I\'m struggling".',
+      sample: 'Anger. It wants me to leave a note calling him selfish.',
     },
     {
       kind: 'choose',
@@ -57,7 +57,7 @@ export const actOrChange: SkillText = {
     {
       kind: 'choose',
       title: 'My way forward',
-      text: "If you said yes to both, you might act on the feeling or solve the problem. If not, you might do the opposite of the urge. If you're unsure, check the facts first.",
+      text: "Yes to both? You might act on the feeling or solve the problem. If not, you might do the opposite of the urge, and tackle any real problem later. If you're in danger, get safe first.",
       options: [
         'Act on it with care',
         'Solve the problem',
@@ -70,7 +70,7 @@ export const actOrChange: SkillText = {
       kind: 'write',
       title: 'My first move',
       text: 'Turn your choice into one thing you can do today.',
-      sample: 'Close my email, walk round the block, then ask him for five minutes.',
+      sample: 'Take the bus today, then knock this evening and ask him to leave a gap.',
     },
   ],
 };

@@ -7,9 +7,9 @@ export const breakdownPoint: SkillText = {
   icon: 'thunderstorm-outline',
   summary: 'When a feeling is too big for you to think, drop the complicated skills. Steady your body first.',
   whenToUse:
-    "When you can't take anything in or remember a single skill. Everyone has a point like this, and reaching it isn't failing. Therapists also call this managing extreme emotions.",
+    "When you can't take anything in or remember a single skill. Everyone has a point like this, and reaching it isn't failing.",
   example:
-    'After an argument, Zoe reads the same line of a worksheet four times. She tells herself, "Too much for now", breathes slowly by an open window and leaves the thinking until morning.',
+    'After an argument, Zoe is crying too hard to finish a thought. She tells herself, "Too much for now", wraps up in a blanket and slows her breathing. The thinking can wait until morning.',
   keywords: [
     'managing extreme emotions',
     'overwhelmed',
@@ -22,6 +22,9 @@ export const breakdownPoint: SkillText = {
     'panic',
     "can't cope",
     'shut down',
+    "can't stop crying",
+    'freaking out',
+    "can't calm down",
   ],
   cautions: [],
   isIntro: false,
@@ -48,7 +51,7 @@ export const breakdownPoint: SkillText = {
       title: 'One simple thing',
       text: 'Pick whichever is easiest.',
       options: [
-        'Stand at an open window',
+        'Press my feet into the floor',
         'Wrap up in a blanket',
         'Walk around the room',
         'Count the blue things I see',
@@ -65,7 +68,7 @@ export const breakdownPoint: SkillText = {
     {
       kind: 'choose',
       title: 'What I need next',
-      text: "Is there a little more room to think? If there isn't, you don't have to manage alone. \"I'm struggling\" has someone to call.",
+      text: "Is there a little more room to think? If there isn't, you don't have to manage alone. Tap \"I'm struggling\" to find someone to call.",
       options: [
         'Another round of this',
         'To talk to someone now',

@@ -1,11 +1,12 @@
-// Build Mastery: one hard but possible task a day, the B of ABC.
+// Build Mastery: a small daily stretch, the B of ABC.
 import type { SkillText } from '@/types/skill';
 
 export const buildMastery: SkillText = {
   id: 'build-mastery',
   title: 'Build Mastery',
   icon: 'trending-up-outline',
-  summary: "Do one thing a day that stretches you a little. Finishing it can remind you that you're capable.",
+  summary:
+    "Finish a small task that takes some effort. Done most days, this can remind you that you're capable.",
   whenToUse:
     'When you feel useless or helpless, or your confidence has worn thin. It is the B in ABC PLEASE, and what counts as a stretch changes from day to day.',
   example:
@@ -22,6 +23,8 @@ export const buildMastery: SkillText = {
     'small wins',
     'self-esteem',
     'challenge',
+    "can't do anything right",
+    'feel stupid',
   ],
   cautions: [],
   isIntro: false,

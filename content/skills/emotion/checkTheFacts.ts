@@ -23,6 +23,11 @@ export const checkTheFacts: SkillText = {
     'is it true',
     'spiralling',
     'spiraling',
+    'anxiety',
+    'paranoid',
+    'are they mad at me',
+    'left on read',
+    'fear of abandonment',
   ],
   cautions: [],
   isIntro: true,
@@ -30,7 +35,7 @@ export const checkTheFacts: SkillText = {
     {
       kind: 'choose',
       title: 'The feeling to check',
-      text: 'Pick one feeling to look at. It is real, whatever the facts turn out to be.',
+      text: 'Pick one feeling to look at. It is real, whatever the facts turn out to be. If someone is hurting or threatening you, there is nothing to check. Your safety comes first.',
       options: ['Fear or worry', 'Anger', 'Sadness', 'Shame', 'Guilt', 'Jealousy', 'Envy', 'Disgust'],
     },
     {
@@ -55,7 +60,14 @@ export const checkTheFacts: SkillText = {
       kind: 'choose',
       title: 'How likely the worst is',
       text: 'Going only by what you know, how likely is the thing you dread?',
-      options: ['Unlikely', 'Possible', 'Likely', 'It has already happened', 'I need to know more'],
+      options: [
+        'Unlikely',
+        'Possible',
+        'Likely',
+        'It has already happened',
+        'I need to know more',
+        "I'm not dreading anything",
+      ],
     },
     {
       kind: 'write',
@@ -71,9 +83,9 @@ export const checkTheFacts: SkillText = {
         'A real threat (fear)',
         'I was wronged or blocked (anger)',
         'I lost something (sadness)',
-        'People would reject me (shame)',
+        'People here would not accept it (shame)',
         'I went against my values (guilt)',
-        'I may lose someone to another (jealousy)',
+        'I could lose someone to a rival (jealousy)',
         'They have what I lack (envy)',
         'Something is foul or harmful (disgust)',
         'None of these, as far as I know',
@@ -82,7 +94,7 @@ export const checkTheFacts: SkillText = {
     {
       kind: 'choose',
       title: 'Does it fit?',
-      text: "Compare your feeling with what the facts show. If it fits, you might work on the problem itself. If it doesn't, or it's too big, you might do the opposite of what it urges.",
+      text: "Compare your feeling with the facts. If it fits, you might work on the problem. If it doesn't, or it's too big, you might do the opposite of its urge, such as making a call you want to avoid.",
       options: [
         'It fits the facts',
         "It fits, but it's bigger than the facts",

@@ -23,6 +23,9 @@ export const copeAhead: SkillText = {
     'visualise',
     'visualize',
     'plan ahead',
+    'nervous about tomorrow',
+    'exam',
+    'appointment',
   ],
   cautions: [],
   isIntro: false,
@@ -30,7 +33,7 @@ export const copeAhead: SkillText = {
     {
       kind: 'write',
       title: "What's coming",
-      text: 'Describe the situation, and narrow it to the moment you expect to be hardest.',
+      text: "Describe the situation, and narrow it to the moment you expect to be hardest. If you wouldn't be safe there, your plan can be not to go.",
       sample: 'Sunday lunch, when Aunt Pilar asks about my love life in front of everyone.',
     },
     {
@@ -53,8 +56,8 @@ export const copeAhead: SkillText = {
     },
     {
       kind: 'timed',
-      title: 'Live it through',
-      text: 'Imagine you are there now, looking out through your own eyes. Let the hard moment come, and carry out your plan. Keep going until you are out the other side.',
+      title: 'Rehearse the plan',
+      text: "Imagine you are there now, looking out through your own eyes. Let the hard moment come, and carry out your plan. Play it through to the end if you can. It's okay to stop.",
       seconds: 90,
     },
     {

@@ -22,6 +22,8 @@ export const currentEmotion: SkillText = {
     'emotional pain',
     'heartbreak',
     'letting go of suffering',
+    'grieving',
+    'heartbroken',
   ],
   cautions: ['IN'],
   isIntro: false,
@@ -29,7 +31,7 @@ export const currentEmotion: SkillText = {
     {
       kind: 'read',
       title: 'Make a little room',
-      text: "Stop what you're doing and let something take your weight: a chair, a wall, the floor. For a few minutes, there is nothing to solve.",
+      text: "Stop what you're doing and sit or lean somewhere comfortable. For a few minutes, there is nothing to solve.",
     },
     {
       kind: 'choose',
@@ -49,7 +51,7 @@ export const currentEmotion: SkillText = {
     {
       kind: 'timed',
       title: 'Get to know it',
-      text: 'Rest your attention there. Does it have edges? Is it warm or cool, still or moving? When you drift into the story of why, come back to the body.',
+      text: 'Rest your attention there, or on your hands if nowhere stands out. How big is the feeling? Is it warm or cool, still or moving? When you drift into the story of why, come back to the body.',
       seconds: 45,
     },
     {
@@ -62,7 +64,7 @@ export const currentEmotion: SkillText = {
     {
       kind: 'timed',
       title: 'Watch it move',
-      text: 'Keep it company. It may rise, fall or stay the same, and none of those is wrong. If an urge comes, notice that too. You can stop if it gets too much.',
+      text: 'Keep it company. It may rise, fall or stay the same, and none of those is wrong. If an urge comes, notice it without acting on it. You can stop if it gets too much.',
       seconds: 90,
     },
     {

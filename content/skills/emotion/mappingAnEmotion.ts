@@ -22,6 +22,8 @@ export const mappingAnEmotion: SkillText = {
     'snapped',
     'pattern',
     'aftereffects',
+    'triggered',
+    'mood swings',
   ],
   cautions: [],
   isIntro: false,
@@ -29,13 +31,13 @@ export const mappingAnEmotion: SkillText = {
     {
       kind: 'write',
       title: 'What set it off',
-      text: 'Pick one recent emotion. What happened just before it began? It could be an event, a thought or a memory.',
+      text: 'Pick one recent, everyday emotion. What came just before it? It could be something that happened, a thought or a memory. DBT calls this the prompting event.',
       sample: 'Anger. I came home and saw the dirty pan in the sink.',
     },
     {
       kind: 'choose',
       title: 'What I was already carrying',
-      text: 'Some things make feelings hit harder. Were any of these true that day?',
+      text: 'Some things leave you more vulnerable, so feelings hit harder. Were any of these true that day?',
       options: [
         'Short of sleep',
         'Hungry',

@@ -21,6 +21,9 @@ export const namingEmotions: SkillText = {
     'identify',
     'upset',
     'describing emotions',
+    "don't know how I feel",
+    'empty',
+    'feelings wheel',
   ],
   cautions: [],
   isIntro: true,
@@ -28,7 +31,7 @@ export const namingEmotions: SkillText = {
     {
       kind: 'timed',
       title: 'Look for clues',
-      text: 'Notice your face, throat, chest and stomach, one at a time. Is anything tight, hot, heavy or fluttery? Finding nothing is okay too.',
+      text: 'With your eyes open, notice your face, throat, chest and stomach, one at a time. Is anything tight, hot, heavy or fluttery? Finding nothing is okay too.',
       seconds: 30,
     },
     {
@@ -53,9 +56,11 @@ export const namingEmotions: SkillText = {
       title: 'The closest words',
       text: 'Pick any words that come close. A guess is enough, and you can feel several things at once.',
       options: [
-        'Afraid',
+        'Afraid or anxious',
         'Angry',
         'Sad',
+        'Hurt',
+        'Lonely',
         'Ashamed',
         'Guilty',
         'Disgusted',
@@ -71,8 +76,8 @@ export const namingEmotions: SkillText = {
     {
       kind: 'choose',
       title: 'How big it is',
-      text: 'Annoyed and furious are both anger, in different sizes. What size is your strongest feeling?',
-      options: ['A flicker', 'Noticeable', 'Strong', 'Almost too much'],
+      text: 'Annoyed and furious are both anger, in different sizes. What size is your strongest feeling? If it\'s more than you can bear, tap "I\'m struggling".',
+      options: ['A flicker', 'Noticeable', 'Strong', 'Almost too much', 'Too much'],
     },
     {
       kind: 'write',

@@ -7,7 +7,7 @@ export const nightmareRehearsal: SkillText = {
   icon: 'cloudy-night-outline',
   summary: "While you're awake, give a repeating bad dream a different story and practise the new version.",
   whenToUse:
-    'In the daytime, when you feel fairly steady and a dream keeps coming back. If it replays something that really happened to you, do this with a therapist.',
+    'When a dream keeps coming back. Write the new version by day, while you feel fairly steady. If the dream replays something that really happened to you, do this with a therapist.',
   example:
     "Ali often dreams of being lost in dark corridors. In his new version, the first door opens onto his grandmother's kitchen. He pictures it for a few minutes each evening.",
   keywords: [
@@ -46,7 +46,7 @@ export const nightmareRehearsal: SkillText = {
     {
       kind: 'write',
       title: 'The dream, in brief',
-      text: "Choose one of your milder bad dreams and give it a short title. There's no need to go through the details.",
+      text: "Choose one of your milder bad dreams and give it a short title. There's no need to go through the details. Save any dream that replays a real event for work with a therapist.",
       sample: 'The corridors.',
     },
     {

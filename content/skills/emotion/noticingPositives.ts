@@ -49,6 +49,7 @@ export const noticingPositives: SkillText = {
         'My to-do list',
         'None this time',
       ],
+      multiple: true,
     },
     {
       kind: 'timed',
@@ -60,7 +61,7 @@ export const noticingPositives: SkillText = {
       kind: 'write',
       title: "The detail I'll keep",
       text: 'Save that detail in a few words, to read on a harder day. It can sit beside whatever hurts.',
-      sample: 'Warmth right between my shoulders, like a hand.',
+      sample: 'The warmth coming through my coat.',
     },
   ],
 };

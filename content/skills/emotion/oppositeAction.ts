@@ -10,7 +10,7 @@ export const oppositeAction: SkillText = {
   whenToUse:
     "When an emotion doesn't fit the facts, or it fits but following it would make things worse. You change what you do; you don't have to pretend the feeling isn't there.",
   example:
-    "Sam feels jealous and wants to check his partner's phone, though she has given him no cause. He leaves it where it is, loosens his shoulders and asks warmly about her night.",
+    "A month after the break-up, Sam keeps opening his ex's photos, and each look sets him back. He mutes her posts, boxes up the keepsakes and turns his mind to an evening with friends.",
   keywords: [
     'OA',
     'act opposite',
@@ -23,6 +23,8 @@ export const oppositeAction: SkillText = {
     'disgust',
     'miss my ex',
     'all the way',
+    'jealousy',
+    'want to text my ex',
   ],
   cautions: ['AB'],
   isIntro: false,
@@ -47,12 +49,12 @@ export const oppositeAction: SkillText = {
       kind: 'write',
       title: 'Its urge',
       text: 'If this feeling were in charge, what would you do or say next? If the answer is to hurt yourself or someone else, tap "I\'m struggling" first.',
-      sample: "Look through her messages while she's in the shower.",
+      sample: 'Scroll through her photos again, then message her.',
     },
     {
       kind: 'choose',
       title: 'Why go against it',
-      text: 'Check that this is the right skill. If the feeling is warning you of real danger, stop here and listen to it.',
+      text: 'Check that this is the right skill. If the feeling is warning you of real danger, stop here and listen to it. If you feel guilty about harm you did, a repair may fit better.',
       options: [
         "It doesn't fit the facts",
         "It's stronger than the facts call for",
@@ -63,7 +65,7 @@ export const oppositeAction: SkillText = {
     {
       kind: 'choose',
       title: 'The other direction',
-      text: 'Each line has an urge, then its opposite. Pick the one closest to yours.',
+      text: "Each line has an urge, then its opposite. Pick the one closest to yours. Never use this to put up with touch or treatment that you don't want.",
       options: [
         'Avoid it: move towards it',
         'Attack: step back and be kind',
@@ -72,7 +74,7 @@ export const oppositeAction: SkillText = {
         'Over-apologise: hold back the sorry',
         'Check up on them: give them room',
         'Resent their luck: count what I have',
-        'Shrink away: come a little closer',
+        'Recoil from a harmless thing: go nearer',
         'Chase them: keep my distance',
       ],
     },
@@ -80,12 +82,12 @@ export const oppositeAction: SkillText = {
       kind: 'write',
       title: 'My opposite',
       text: 'Make that one small, safe action that you could start now.',
-      sample: 'Leave the phone alone and ask how her evening went.',
+      sample: 'Mute her posts and put the keepsakes in a box.',
     },
     {
       kind: 'timed',
       title: 'Do it all the way',
-      text: 'Start your action. Bring your face, posture, voice and thoughts along too. It tends to do less if you are arguing with it inside.',
+      text: 'Start your action. Bring your face, posture, voice and thoughts along too. It tends to help less if you only go through the motions.',
       seconds: 120,
     },
     {

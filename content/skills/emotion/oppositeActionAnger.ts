@@ -24,6 +24,8 @@ export const oppositeActionAnger: SkillText = {
     'resentment',
     'cool down',
     'argument',
+    'annoyed',
+    'pissed off',
   ],
   cautions: ['AB'],
   isIntro: false,
@@ -31,12 +33,12 @@ export const oppositeActionAnger: SkillText = {
     {
       kind: 'read',
       title: 'Step away gently',
-      text: 'Put some space between you and the person, or leave the message unsent. You might say, "I need a break. I\'ll come back to this."',
+      text: 'Put some space between you and the person, or leave the message unsent. You might say, "I need a break. I\'ll come back to this." If you might hurt them or yourself, tap "I\'m struggling".',
     },
     {
       kind: 'timed',
       title: 'Undo the fighting pose',
-      text: 'Uncurl your fingers and rest your hands, palms up. Let your teeth part and your forehead go smooth.',
+      text: 'Uncurl your fingers and rest your hands, palms up. Loosen your jaw and your forehead.',
       seconds: 30,
     },
     {
@@ -55,7 +57,7 @@ export const oppositeActionAnger: SkillText = {
     {
       kind: 'choose',
       title: 'One decent thing',
-      text: 'Anger says to hurt back. Pick something that goes a little the other way. Keeping a polite distance counts.',
+      text: 'Anger pushes you to get even. Pick something that goes a little the other way. Keeping a polite distance counts.',
       options: [
         'Delete the sharp message',
         'Speak more softly',

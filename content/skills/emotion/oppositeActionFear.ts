@@ -6,7 +6,7 @@ export const oppositeActionFear: SkillText = {
   title: 'Opposite Action for Fear',
   icon: 'footsteps-outline',
   summary:
-    'Move towards something safe that scares you, a small step at a time, so your body can learn it is manageable.',
+    'Move towards something safe that scares you, a small step at a time, and give yourself a chance to find that you can cope.',
   whenToUse:
     "When anxiety has you avoiding something that isn't a real threat, such as a call, a place or an unopened letter. Fears tied to trauma are best approached with a therapist.",
   example:
@@ -24,6 +24,8 @@ export const oppositeActionFear: SkillText = {
     'social anxiety',
     'phobia',
     'dread',
+    'anxious',
+    'putting it off',
   ],
   cautions: ['AB'],
   isIntro: false,
@@ -53,8 +55,8 @@ export const oppositeActionFear: SkillText = {
     },
     {
       kind: 'breathing',
-      title: 'Stand like someone brave',
-      text: "Lift your head, let your shoulders drop and breathe low into your belly. You don't need to feel calm before you begin.",
+      title: 'Take a brave posture',
+      text: "Lift your head, let your shoulders drop and breathe slowly. You don't need to feel calm before you begin.",
       pace: { in: 4, out: 6 },
       breaths: 4,
     },
@@ -73,7 +75,7 @@ export const oppositeActionFear: SkillText = {
     {
       kind: 'choose',
       title: 'My next go',
-      text: 'Fear usually learns through repeats. What will you try next?',
+      text: 'Fear tends to ease only after several tries. What will you try next?',
       options: [
         'The same step again today',
         'The same step tomorrow',

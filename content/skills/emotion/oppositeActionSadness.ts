@@ -5,7 +5,7 @@ export const oppositeActionSadness: SkillText = {
   id: 'opposite-action-sadness',
   title: 'Opposite Action for Sadness',
   icon: 'rainy-outline',
-  summary: 'When low mood says to stay in bed and see no one, take one small step back towards life.',
+  summary: 'When low mood says to stay in bed and see no one, do one small thing that gets you moving.',
   whenToUse:
     'When sadness has kept you still or alone for so long that it is feeding itself. A fresh loss may need tears and comfort first, and there is no hurry.',
   example:
@@ -22,10 +22,18 @@ export const oppositeActionSadness: SkillText = {
     'behavioural activation',
     'behavioral activation',
     'down',
+    'hopeless',
+    'unmotivated',
+    'miserable',
   ],
   cautions: [],
   isIntro: false,
   steps: [
+    {
+      kind: 'read',
+      title: 'Before you start',
+      text: 'If you are thinking about ending your life, tap "I\'m struggling" to reach someone now. Otherwise, take these steps as slowly as you like.',
+    },
     {
       kind: 'choose',
       title: 'What sadness is asking for',
@@ -64,7 +72,7 @@ export const oppositeActionSadness: SkillText = {
     {
       kind: 'timed',
       title: 'Give it three minutes',
-      text: 'Go and do it, as slowly as you need. Keep your attention on what you can see and touch along the way.',
+      text: 'Go and do it now. Keep your attention on what you can see and touch along the way.',
       seconds: 180,
     },
     {
@@ -76,13 +84,13 @@ export const oppositeActionSadness: SkillText = {
     {
       kind: 'write',
       title: 'Something to turn up for',
-      text: 'Name one thing you would do tomorrow if you felt better. You might plan to do it anyway, with the sadness along.',
+      text: "Name one thing you would do tomorrow if you felt better. You might plan to do it anyway, even if you're still sad.",
       sample: 'Meet Jo for coffee at eleven, even for half an hour.',
     },
     {
       kind: 'read',
       title: 'If it stays heavy',
-      text: 'If most days have felt like this for a couple of weeks, tell a doctor or therapist. If you are thinking about ending your life, tap "I\'m struggling" to reach someone now.',
+      text: "If most days have felt like this for a couple of weeks, tell a doctor or therapist. You don't have to lift it by yourself.",
     },
   ],
 };

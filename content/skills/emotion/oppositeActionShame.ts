@@ -5,7 +5,7 @@ export const oppositeActionShame: SkillText = {
   id: 'opposite-action-shame',
   title: 'Opposite Action for Shame',
   icon: 'eye-outline',
-  summary: 'Shame says to hide. Letting someone safe see the real you can loosen its grip.',
+  summary: 'Shame says to hide. Telling someone safe can loosen its grip.',
   whenToUse:
     "When you are hiding something from people who probably wouldn't reject you for it. Where being open could put you at risk, keeping it private is wise.",
   example:
@@ -22,6 +22,8 @@ export const oppositeActionShame: SkillText = {
     'guilt',
     'worthless',
     'rejection',
+    'self-loathing',
+    'bad person',
   ],
   cautions: ['AB'],
   isIntro: false,
@@ -65,7 +67,7 @@ export const oppositeActionShame: SkillText = {
     {
       kind: 'timed',
       title: 'Say it with your head up',
-      text: 'Shame curls us up and makes us whisper. Uncurl, look straight ahead and say your words in your everyday voice, to the room or a mirror.',
+      text: "Shame curls us up and makes us whisper. Uncurl, look straight ahead and say your words in your everyday voice, somewhere you won't be overheard.",
       seconds: 40,
     },
     {

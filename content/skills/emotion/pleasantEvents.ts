@@ -8,7 +8,7 @@ export const pleasantEvents: SkillText = {
   summary:
     'Put one small, enjoyable thing into today on purpose. Good moments can add up to a cushion for hard ones.',
   whenToUse:
-    'When life has become all chores and coping, or as a daily habit. In DBT this is part of accumulating positive emotions, the A in ABC PLEASE.',
+    'When life has become all chores and coping, or as a daily habit. It is the A in ABC PLEASE: Accumulate, or build up, good feelings.',
   example:
     "Hana can't remember when she last did something for fun. She takes her tea onto the back step for ten minutes, with the crossword and without her phone.",
   keywords: [
@@ -23,6 +23,8 @@ export const pleasantEvents: SkillText = {
     'treat',
     'hobby',
     'self-care',
+    'cheer myself up',
+    'things to do',
   ],
   cautions: [],
   isIntro: false,
@@ -65,7 +67,7 @@ export const pleasantEvents: SkillText = {
     },
     {
       kind: 'timed',
-      title: 'Have a taste now',
+      title: 'Try a little now',
       text: 'Try a tiny version straight away: one song, one page, a look out of the window. Let it be the only thing you are doing.',
       seconds: 120,
     },

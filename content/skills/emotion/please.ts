@@ -7,7 +7,7 @@ export const please: SkillText = {
   icon: 'leaf-outline',
   summary: 'Feelings hit harder when your body is run down. Check five basics and tend to one.',
   whenToUse:
-    'When small things are getting to you more than usual, or as a daily check. The letters cover PhysicaL illness, Eating, Avoiding mood-altering substances, Sleep and Exercise.',
+    'When small things are getting to you more than usual, or as a daily check. The letters stand for treating physical illness (PL), balanced eating (E), avoiding mood-altering substances (A), balanced sleep (S) and exercise (E).',
   example:
     "Ivan is close to tears over a jammed printer. He counts up five hours' sleep, three coffees and no lunch. He eats a sandwich before deciding that he hates his job.",
   keywords: [
@@ -24,14 +24,16 @@ export const please: SkillText = {
     'alcohol',
     'irritable',
     'vulnerability',
+    'exhausted',
+    'hungover',
   ],
   cautions: ['EX'],
   isIntro: false,
   steps: [
     {
       kind: 'choose',
-      title: 'PL: Physical illness',
-      text: 'Start with your health. Is anything here waiting for attention?',
+      title: 'PL: Treating physical illness',
+      text: "Start with your health. Is anything here waiting for attention? If you've missed medicine, ask a pharmacist or doctor before you catch up.",
       options: [
         'I feel unwell',
         "I'm in pain",
@@ -44,7 +46,7 @@ export const please: SkillText = {
     {
       kind: 'choose',
       title: 'E: Eating',
-      text: 'Regular meals can help keep mood steadier. How has eating been today? If you have a meal plan from a professional, go by that.',
+      text: 'Regular meals can help keep mood steadier. How has eating been today? Whatever the answer, you still need your next meal. If you have a meal plan from a professional, go by that.',
       options: [
         'Regular and enough',
         'Long gaps or too little',
@@ -55,7 +57,7 @@ export const please: SkillText = {
     {
       kind: 'choose',
       title: 'A: Avoiding mood-altering substances',
-      text: 'Has any of these been affecting your mood? Keep taking medicine as prescribed. If you drink heavily or often take sedatives, see a doctor before cutting down: stopping suddenly can be dangerous.',
+      text: 'Have any of these been affecting your mood? Keep taking medicine as prescribed. If you use alcohol, sedatives or opioids heavily or most days, see a doctor before cutting down: stopping suddenly can be dangerous.',
       options: ['Caffeine', 'Alcohol', 'Nicotine', 'Cannabis', 'Other drugs', 'None of them'],
       multiple: true,
     },

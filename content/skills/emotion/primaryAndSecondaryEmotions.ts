@@ -34,7 +34,7 @@ export const primaryAndSecondaryEmotions: SkillText = {
     {
       kind: 'timed',
       title: 'Rewind slowly',
-      text: 'Go back in your mind to the moment this began. Stop at the very first second, before you told yourself anything about it. What was there?',
+      text: 'Think back to when this began, before you told yourself anything about it. What did you feel? If this leads to a frightening memory, stop and look around the room.',
       seconds: 40,
     },
     {

@@ -22,6 +22,9 @@ export const problemSolving: SkillText = {
     'practical',
     'decision',
     'real problem',
+    'debt',
+    'bills',
+    "don't know what to do",
   ],
   cautions: [],
   isIntro: false,
@@ -41,7 +44,7 @@ export const problemSolving: SkillText = {
     {
       kind: 'write',
       title: 'Every idea I can think of',
-      text: "List as many ideas as you can, silly ones too. Don't weigh them up yet. Asking for help counts as an idea.",
+      text: 'List as many ideas as you can, silly ones too. Don\'t weigh them up yet. Asking for help counts as an idea. If harming yourself comes to mind as a way out, tap "I\'m struggling".',
       sample: 'Payment plan. Extra shift. Borrow from Ada. Sell the bike. Free debt advice.',
     },
     {

@@ -23,6 +23,10 @@ export const sleepHabits: SkillText = {
     'wind down',
     'lying awake',
     'routine',
+    "can't fall asleep",
+    'keep waking up',
+    'sleepless',
+    'trouble sleeping',
   ],
   cautions: [],
   isIntro: false,
@@ -41,6 +45,7 @@ export const sleepHabits: SkillText = {
         'Noise, light or heat',
         'Hunger or a heavy meal',
         'Pain',
+        'Bad dreams, or not feeling safe',
         "I don't know",
       ],
       multiple: true,
@@ -48,7 +53,7 @@ export const sleepHabits: SkillText = {
     {
       kind: 'choose',
       title: 'One change to try',
-      text: 'Choose one habit to try for a week. One is easier to keep than five.',
+      text: "Choose one habit to try for a week. If it's the middle of the night, this can start tomorrow.",
       options: [
         'Get up at the same time daily',
         'Get daylight in the morning',
@@ -62,7 +67,7 @@ export const sleepHabits: SkillText = {
     {
       kind: 'write',
       title: 'Left for the morning',
-      text: 'Put down whatever your mind keeps circling. It will be here tomorrow, when problems often look a different size.',
+      text: 'Write down whatever your mind keeps circling. It will be here tomorrow, when problems often look a different size.',
       sample: "Reply to the landlord. I'll think about it after breakfast.",
     },
     {
@@ -79,8 +84,8 @@ export const sleepHabits: SkillText = {
     },
     {
       kind: 'breathing',
-      title: 'Count yourself down',
-      text: 'Get comfortable. Count down from nine, one number each time you breathe out, and let your body grow heavier.',
+      title: 'Let the day go',
+      text: 'Get comfortable. Each time you breathe out, think the word "rest" and let one more part of you go loose.',
       pace: { in: 4, out: 6 },
       breaths: 9,
     },

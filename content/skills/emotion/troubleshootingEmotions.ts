@@ -28,7 +28,7 @@ export const troubleshootingEmotions: SkillText = {
     {
       kind: 'write',
       title: 'What I tried',
-      text: 'Which skill did you use, for which feeling, and what happened?',
+      text: 'Which skill did you use, for which feeling, and what happened? If it feels as though nothing will ever help, tap "I\'m struggling" and talk to someone first.',
       sample: 'Opposite Action for anger. I was polite to Raj and still fumed all day.',
     },
     {
@@ -53,7 +53,7 @@ export const troubleshootingEmotions: SkillText = {
       options: [
         'I did every step',
         'I missed some steps',
-        "I acted it, but my thoughts didn't join",
+        'I went through the motions',
         'I stopped early',
         'It may have been the wrong skill',
         'I was too overwhelmed to follow it',
@@ -88,7 +88,7 @@ export const troubleshootingEmotions: SkillText = {
         'Calm my body before I start',
         'Try again with every step',
         'Use a different skill',
-        'Weigh up keeping the feeling',
+        'List pros and cons of letting it go',
         'Go easier on myself',
         'Ask a therapist or someone I trust',
       ],

@@ -7,7 +7,7 @@ export const valuesToAction: SkillText = {
   icon: 'compass-outline',
   summary: 'Pick something that matters to you and shrink it to a step you can take today.',
   whenToUse:
-    'When you feel adrift, or your days have little to do with the life you want. This is the long-term side of accumulating positive emotions.',
+    'When you feel adrift, or your days have little to do with the life you want. In DBT, this is how you work towards a life worth living.',
   example:
     "Owen cares about learning but hasn't studied since school. His goal is an evening class in Spanish. Today's step is only to look up when term starts.",
   keywords: [
@@ -22,6 +22,8 @@ export const valuesToAction: SkillText = {
     'direction',
     'long term',
     'accumulate positives',
+    'pointless',
+    'what matters',
   ],
   cautions: [],
   isIntro: false,

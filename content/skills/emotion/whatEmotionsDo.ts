@@ -31,8 +31,8 @@ export const whatEmotionsDo: SkillText = {
     },
     {
       kind: 'choose',
-      title: 'What it readied me for',
-      text: 'One job of an emotion is to get you ready to act, faster than you can think. What was this one readying you for?',
+      title: 'What it got me ready for',
+      text: 'One job of an emotion is to get you ready to act, faster than you can think. What was this one preparing you for?',
       options: [
         'Getting to safety',
         'Standing up for something',

@@ -30,7 +30,7 @@ export const clarifyingPriorities: SkillText = {
       kind: 'write',
       title: 'The result I want',
       text: 'What exactly would you like the other person to do, stop or agree to?',
-      sample: 'Pay back what I lent him, by Sunday.',
+      sample: "I'd like him to pay me back by Sunday.",
     },
     {
       kind: 'write',
@@ -47,7 +47,7 @@ export const clarifyingPriorities: SkillText = {
     {
       kind: 'timed',
       title: 'Look back from next month',
-      text: 'Imagine that only one of those three went well. Try each in turn. Which would you be sorriest to have lost?',
+      text: 'Imagine that only one of those three went well. Try each in turn. Which would you most mind losing?',
       seconds: 30,
     },
     {

@@ -5,11 +5,12 @@ export const dearMan: SkillText = {
   id: 'dear-man',
   title: 'DEAR MAN',
   icon: 'chatbubble-ellipses-outline',
-  summary: 'Ask clearly for what you want. Build the words one line at a time and leave with a script.',
+  summary:
+    'Build a script for asking: Describe, Express, Assert, Reinforce, stay Mindful, Appear confident and Negotiate.',
   whenToUse:
     'When you need to make a request, turn one down or be taken seriously, and the result is what matters most. It can improve your chances, though the answer is still theirs.',
   example:
-    'Maya tells her flatmate, "I\'ve washed up every night this week, and I feel worn out. Would you take three nights? I\'d be much better company." They settle on two, plus the bins.',
+    'Maya tells her partner, "I\'ve walked the dog every morning this month, and I feel worn out. Would you take three mornings? I\'d be much better company." They settle on two.',
   keywords: [
     'DEARMAN',
     'ask for what I want',
@@ -23,6 +24,9 @@ export const dearMan: SkillText = {
     'ask for help',
     'conflict',
     'boundaries',
+    'say no',
+    'ask for a raise',
+    'confront someone',
   ],
   cautions: ['AB'],
   isIntro: true,
@@ -32,7 +36,7 @@ export const dearMan: SkillText = {
       kind: 'write',
       title: 'Describe',
       text: "Think of the person you want to ask. Write your opening line as you'd say it to them, with only facts that you would both agree on.",
-      sample: "I've done the washing-up every night this week.",
+      sample: "I've walked the dog every morning this month.",
     },
     {
       kind: 'write',
@@ -44,13 +48,13 @@ export const dearMan: SkillText = {
       kind: 'write',
       title: 'Assert',
       text: 'Now say what you want, in one clear sentence. Ask for something specific, or give a plain no. A hint is easy to miss.',
-      sample: 'Would you wash up on Mondays, Wednesdays and Fridays?',
+      sample: 'Would you take him out on Mondays, Wednesdays and Fridays?',
     },
     {
       kind: 'write',
       title: 'Reinforce',
       text: 'Tell them what good could come of agreeing, for them or for you both. Offer only what you mean.',
-      sample: "I'd really appreciate it, and I'd be better company in the evenings.",
+      sample: "I'd really appreciate it, and I'd be better company at breakfast.",
     },
     {
       kind: 'choose',

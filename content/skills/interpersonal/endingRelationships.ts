@@ -23,6 +23,10 @@ export const endingRelationships: SkillText = {
     'abuse',
     'unhealthy relationship',
     'walk away',
+    'abusive',
+    'domestic violence',
+    'controlling',
+    'scared of my partner',
   ],
   cautions: ['AB'],
   isIntro: false,
@@ -30,12 +34,12 @@ export const endingRelationships: SkillText = {
     {
       kind: 'read',
       title: 'Are you safe?',
-      text: "If this person scares, controls or hurts you, don't tell them you're leaving yet. Leaving can be a risky time. Ask a domestic abuse helpline to plan it with you, from a phone they can't check. In danger now? Call emergency services.",
+      text: "If this person scares, controls or hurts you, leaving can be a risky time. Before you tell them anything, make a plan with a domestic abuse helpline, from a phone they can't check. In danger now? Call emergency services.",
     },
     {
       kind: 'write',
       title: 'What staying costs',
-      text: 'What does this relationship take from your health, your self-respect or the rest of your life?',
+      text: 'What does this relationship take from your health, your self-respect or the rest of your life? Your answers are saved. If this person might look at your phone, think them through without typing or picking anything.',
       sample: "I feel small for days after I see him, and I've stopped sharing good news.",
     },
     {
@@ -53,7 +57,7 @@ export const endingRelationships: SkillText = {
     {
       kind: 'choose',
       title: 'Where I stand today',
-      text: "You don't have to be certain. If you aren't ending it, you can leave the next step empty.",
+      text: "You don't have to be certain. If you aren't ending it, or it isn't safe to say so, you can leave the next step empty.",
       options: [
         'I want to end it',
         'I want more distance',

@@ -7,7 +7,7 @@ export const fast: SkillText = {
   icon: 'shield-checkmark-outline',
   summary: 'Keep your self-respect: be Fair, skip needless Apologies, Stick to your values and be Truthful.',
   whenToUse:
-    "When you tend to cave in, over-apologise or bend the truth, and don't like how you feel about yourself afterwards.",
+    "When you tend to cave in, over-apologise or bend the truth, and don't like how you feel about yourself afterwards. Giving way to someone who frightens you is not a failing.",
   example:
     "A friend asks Tess to lie about where he was last night. She says, \"I can see you're in a fix. I'm not willing to say that.\" It's awkward, and she feels all right about herself.",
   keywords: [
@@ -22,6 +22,7 @@ export const fast: SkillText = {
     'peer pressure',
     'values',
     'integrity',
+    'always saying sorry',
   ],
   cautions: [],
   isIntro: false,
@@ -43,6 +44,7 @@ export const fast: SkillText = {
         'Saying no',
         'Having feelings',
         'Taking up their time',
+        'None of these',
       ],
       multiple: true,
     },
@@ -55,7 +57,7 @@ export const fast: SkillText = {
     {
       kind: 'write',
       title: 'Be Truthful',
-      text: 'Write what you could say that is simply true, with no made-up excuse and nothing blown up. You can be honest and still keep things private.',
+      text: 'Write what you could say that is simply true, with no excuses or exaggeration. You can still keep things private. If the truth would put you in danger, say whatever keeps you safe.',
       sample: "I care about you, and I'm not willing to say you were with me.",
     },
     {

@@ -74,8 +74,8 @@ export const findingFriends: SkillText = {
     },
     {
       kind: 'timed',
-      title: 'Find the next date',
-      text: "Look up when your place next meets, and note it down. Or send a hello to someone you'd like to know better.",
+      title: 'Find out when to go',
+      text: "Look up when you could next go, or send a hello to someone you'd like to know better. If you met online, meet somewhere public at first.",
       seconds: 120,
     },
   ],

@@ -9,7 +9,7 @@ export const howFirmlyToAsk: SkillText = {
   whenToUse:
     "When you can't tell whether a request is reasonable, or you tend to ask too softly or too hard. DBT groups often call this the Dime Game.",
   example:
-    "Cleo's heating has been broken for a week, and she has only hinted to her landlord. She counts nine points out of ten in her favour, so she asks for a date and doesn't drop it.",
+    "Cleo's pay has been short for two months, and she has only hinted to her manager. She counts nine points out of ten in her favour, so she asks for a date and doesn't drop it.",
   keywords: [
     'dime game',
     'intensity',
@@ -29,8 +29,8 @@ export const howFirmlyToAsk: SkillText = {
     {
       kind: 'write',
       title: 'My request',
-      text: 'Who do you want to ask, and for what?',
-      sample: 'My landlord, to get the heating fixed this week.',
+      text: 'Who do you want to ask, and for what? If you need help to stay safe, or you need medical care, skip the counting. Ask now, and keep asking.',
+      sample: "My manager, to pay the overtime I'm owed.",
     },
     {
       kind: 'choose',
@@ -73,8 +73,8 @@ export const howFirmlyToAsk: SkillText = {
     {
       kind: 'write',
       title: 'My words at that strength',
-      text: 'Write your request to match. Firm means clear and steady, never threatening. On matters of their body or their affection, a no always stands.',
-      sample: 'The heating has been off for a week. I need it fixed by Friday. When can someone come?',
+      text: "Write your request to match. Firm means clear and steady, never threatening. When it's about touch, sex or being together, their no is final, whatever your score.",
+      sample: "I'm owed twelve hours of overtime. I need it in this month's pay. Can you confirm that today?",
     },
     {
       kind: 'timed',

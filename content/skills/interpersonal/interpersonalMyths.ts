@@ -31,13 +31,14 @@ export const interpersonalMyths: SkillText = {
       text: 'These beliefs are common, and they can feel like facts. Which has the strongest hold on you?',
       options: [
         'Asking makes me a burden',
-        'Saying no is selfish',
+        'A good person always says yes',
         "I couldn't bear to hear no",
         "If they cared, they'd just know",
         "If they're upset, I did wrong",
         'I should manage everything alone',
         'My needs count for less',
         "I shouldn't have to ask nicely",
+        'A different belief',
       ],
     },
     {

@@ -10,7 +10,7 @@ export const joiningConversations: SkillText = {
   whenToUse:
     'At a party, on a break or before a class, when everyone seems to be talking already and you are hovering at the edge.',
   example:
-    'At a training day, Hugo passes two people deep in talk and finds three standing in a loose curve. At a pause he says, "Room for one more?" They shuffle over.',
+    'At a wedding, Hugo knows only the groom. He spots a table with a spare chair, where people are chatting about the band. At a pause he says, "Room for one more?" They shuffle over.',
   keywords: [
     'social anxiety',
     'shy',
@@ -45,7 +45,7 @@ export const joiningConversations: SkillText = {
     {
       kind: 'timed',
       title: 'Drift closer and listen',
-      text: "Move to the gap, or next to a friendly face, for real or in your mind. For now, just catch what they're talking about.",
+      text: "Picture yourself moving to the gap, or next to a friendly face. For now, just catch what they're talking about.",
       seconds: 30,
     },
     {
@@ -69,7 +69,7 @@ export const joiningConversations: SkillText = {
     {
       kind: 'timed',
       title: 'Warm up your voice',
-      text: 'Say your way in twice, somewhere private or under your breath. Words can come more easily when your mouth has met them before.',
+      text: 'Say your opening line twice, somewhere private or under your breath. It may come more easily for having been said before.',
       seconds: 20,
     },
     {

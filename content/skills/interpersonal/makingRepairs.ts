@@ -23,6 +23,8 @@ export const makingRepairs: SkillText = {
     'make up',
     'hurt someone',
     'repair',
+    'guilty',
+    'regret',
   ],
   cautions: ['AB'],
   isIntro: false,
@@ -74,7 +76,7 @@ export const makingRepairs: SkillText = {
     {
       kind: 'read',
       title: 'Then put it down',
-      text: "Once you've done your part, let them take the time they need. They may not be ready to forgive. Going on punishing yourself adds nothing to the repair.",
+      text: "Once you've done your part, let them take the time they need. They may not be ready to forgive. You don't need to suffer to make it right. If you feel an urge to punish yourself, tap \"I'm struggling\".",
     },
   ],
 };

@@ -9,7 +9,7 @@ export const mindfulnessOfOthers: SkillText = {
   whenToUse:
     'When you are planning your reply while they talk, guessing what they think of you, or only half there with someone you love.',
   example:
-    "Over dinner, Iris decides that her husband's silence means he's bored with her. She looks again: he is rubbing his eyes. She asks about his day, and hears about it.",
+    "In a café, Iris is so busy wondering whether she's boring that she hardly hears her friend. She looks again: he keeps glancing at his phone. She asks, and learns that he's waiting to hear about a job.",
   keywords: [
     'being present',
     'pay attention',
@@ -48,14 +48,14 @@ export const mindfulnessOfOthers: SkillText = {
     {
       kind: 'write',
       title: 'What I saw and heard',
-      text: "Describe them using only your eyes and ears. Nobody can see another person's thoughts or motives.",
-      sample: 'He spoke slowly, rubbed his eyes and left half his dinner.',
+      text: "Write only what you saw and heard. Nobody can see another person's thoughts or motives.",
+      sample: 'He spoke quickly, tapped his cup and looked at his phone three times.',
     },
     {
       kind: 'write',
       title: 'A question in place of a guess',
       text: "Notice what you've been assuming about them. Turn it into something kind that you could ask.",
-      sample: 'You seem quiet tonight. What sort of day was it?',
+      sample: 'Is there something on your mind today?',
     },
     {
       kind: 'choose',

@@ -9,7 +9,7 @@ export const observingLimits: SkillText = {
   whenToUse:
     "When you feel drained or resentful around someone. Limits differ between people and shift with what else is going on. Having one doesn't mean that anybody is in the wrong.",
   example:
-    'Dee loves her friend but has begun to dread the midnight calls. She says, "I want to be there for you, and I need sleep. After ten, I\'ll ring you back the next day."',
+    'Dee loves her brother but has begun to dread him dropping in unannounced. She says, "I like seeing you, and I need some evenings to myself. Text first, and I\'ll tell you if it suits."',
   keywords: [
     'boundaries',
     'boundary',
@@ -42,21 +42,22 @@ export const observingLimits: SkillText = {
     },
     {
       kind: 'write',
-      title: 'Where the edge is',
+      title: 'Where my limit is',
       text: "Write what you're still glad to do, and the point where it becomes too much. Go by what is true for you, even if you think you should manage more.",
-      sample: "I'm glad to talk in the evening. After ten is too much.",
+      sample: "I'm glad to see him once or twice a week. Surprise visits are too much.",
     },
     {
       kind: 'write',
       title: 'What I will do',
       text: "You can't control what they do, so make the limit about your own action. What will you do when that point is reached?",
-      sample: 'Put my phone on silent at ten and call back the next day.',
+      sample: "Say at the door that it isn't a good time, and suggest another day.",
     },
     {
       kind: 'write',
       title: "How I'll tell them",
       text: 'Put it as something you need, without blaming them. A calm moment is usually the best time to say it.',
-      sample: "I care about you, and I need more sleep. If you ring after ten, I'll call back the next day.",
+      sample:
+        "I love seeing you, and I need some quiet evenings. If you haven't texted first, I may ask you to come another day.",
     },
     {
       kind: 'timed',
@@ -72,7 +73,7 @@ export const observingLimits: SkillText = {
         'Reread what I wrote here',
         'Tell a friend my plan',
         'Expect some guilt, and let it pass',
-        'Remember it helps us last',
+        'Remember it protects the relationship',
         'Thank them when they respect it',
       ],
     },

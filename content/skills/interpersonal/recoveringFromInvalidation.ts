@@ -10,7 +10,7 @@ export const recoveringFromInvalidation: SkillText = {
   whenToUse:
     "After being ignored, misread or told that you're overreacting. If it happens so often that you doubt your own memory, it may help to talk to someone outside the relationship.",
   example:
-    'Sana\'s sister says, "Everyone gets tired, you\'re not ill." Sana checks what she knows: months of symptoms and a doctor who takes them seriously. She rings a friend who believes her.',
+    'Sana tells her sister how hard the new job is, and hears, "You always make a drama of things." Sana goes over what she knows: she is doing the work of two people. She rings a friend who listens.',
   keywords: [
     'invalidated',
     'dismissed',
@@ -23,6 +23,8 @@ export const recoveringFromInvalidation: SkillText = {
     'nobody understands',
     'hurt',
     'overreacting',
+    'not heard',
+    'gaslit',
   ],
   cautions: [],
   isIntro: false,
@@ -38,19 +40,19 @@ export const recoveringFromInvalidation: SkillText = {
       kind: 'write',
       title: 'What they said or did',
       text: 'Note their words or actions as exactly as you can. A line is enough.',
-      sample: 'She said, "Everyone gets tired", and changed the subject.',
+      sample: 'She said, "You always make a drama of things", and changed the subject.',
     },
     {
       kind: 'write',
       title: 'What I know',
       text: "Write what you felt, saw or lived through. It doesn't need their agreement to be real.",
-      sample: "I've been exhausted for five months. I'm not making it up.",
+      sample: "I've covered two jobs since March. I'm not making it up.",
     },
     {
       kind: 'write',
       title: "Anything I'd put differently",
-      text: "Is there a detail you got wrong, or would say another way? There may be none. Admitting one doesn't cancel the rest, or excuse cruelty.",
-      sample: 'I said she never helps. She did drive me to the clinic once.',
+      text: "Is there a detail you would say another way? There may be none, and one wouldn't cancel the rest. If what they dismissed was abuse or assault, skip this step. It was not your fault.",
+      sample: 'I said she never listens. She did when I moved house.',
     },
     {
       kind: 'timed',

@@ -6,11 +6,11 @@ export const reinforcingChange: SkillText = {
   title: 'Reinforcing Change',
   icon: 'ribbon-outline',
   summary:
-    'What gets rewarded tends to happen again. Notice small steps the right way, in others or yourself.',
+    "What gets rewarded tends to happen again. Catch small steps in the right direction, yours or someone else's.",
   whenToUse:
-    "When nagging or self-criticism isn't getting anywhere. It's something you can do openly: honest appreciation, given at the right moment.",
+    "When nagging or self-criticism isn't getting anywhere. It's something you can do openly: honest appreciation, given at the right moment. It isn't for someone who frightens or hurts you. Changing them is not your job.",
   example:
-    'Mo\'s son finally carries one plate to the kitchen. Mo swallows "About time" and says, "Thanks, that helps." Over the next few weeks, more plates follow.',
+    'Mornings with Mo\'s daughter are all nagging. Today she puts her shoes on unasked. Mo swallows "About time" and says, "Shoes on already! Thank you." He starts looking for the next thing to praise.',
   keywords: [
     'reinforcement',
     'positive reinforcement',
@@ -32,13 +32,13 @@ export const reinforcingChange: SkillText = {
       kind: 'write',
       title: "What I'd like more of",
       text: "Name one behaviour, yours or someone else's. Put it as something to do, and not as something to stop.",
-      sample: 'My son clearing the table after dinner.',
+      sample: 'My daughter getting herself ready for school.',
     },
     {
       kind: 'write',
       title: 'The first small step',
       text: 'Waiting for the whole thing leaves nothing to reward. What is the smallest move in that direction that you could catch?',
-      sample: 'Taking his own plate to the kitchen.',
+      sample: 'Putting her shoes on without being asked.',
     },
     {
       kind: 'choose',
@@ -57,12 +57,12 @@ export const reinforcingChange: SkillText = {
       kind: 'write',
       title: 'Right when it happens',
       text: "Rewards teach best when they come straight away. Write what you'll say or do in that moment, with no criticism added.",
-      sample: '"Thanks, that helps." And nothing about the other plates.',
+      sample: '"Shoes on already! Thank you." And nothing about her coat.',
     },
     {
       kind: 'choose',
       title: "What I'll stop doing",
-      text: 'We can work against a change by accident. Do you do any of these? If you stop giving in, expect more pushing for a while. Never ignore a sign that someone is unsafe.',
+      text: "Do you do any of these by accident? If you stop giving in, they may push harder at first, so don't try that with anyone who might hurt you. Never ignore a sign that someone is in danger.",
       options: [
         'Giving in after enough fuss',
         'Noticing only the slips',
@@ -77,7 +77,7 @@ export const reinforcingChange: SkillText = {
       kind: 'write',
       title: 'The step after that',
       text: 'Once the first step is a habit, reward a slightly bigger one. Building up like this is called shaping. What would come next?',
-      sample: 'Bringing the glasses out too.',
+      sample: 'Packing her bag too.',
     },
   ],
 };

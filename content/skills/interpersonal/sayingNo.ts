@@ -7,7 +7,7 @@ export const sayingNo: SkillText = {
   icon: 'hand-left-outline',
   summary: 'Turn something down kindly and clearly, and have a line ready in case they push.',
   whenToUse:
-    'When yes is about to slip out and you know you\'ll resent it. If you\'re put on the spot, "Let me get back to you" buys time to do this.',
+    'When a yes is about to slip out and you know you\'ll resent it. If you\'re put on the spot, "Let me get back to you" buys time to think.',
   example:
     'Asked to cover a third Saturday in a row, Ben says, "I know you\'re short of people. I can\'t do this one." He feels guilty for an hour and has his weekend.',
   keywords: [
@@ -22,6 +22,8 @@ export const sayingNo: SkillText = {
     'guilty',
     'overcommitted',
     'pushover',
+    'how to say no',
+    "don't want to",
   ],
   cautions: ['AB'],
   isIntro: false,
@@ -45,7 +47,7 @@ export const sayingNo: SkillText = {
     {
       kind: 'write',
       title: 'Show you heard',
-      text: "Write a first line, as you'd say it to them, that shows you understand why they're asking.",
+      text: "Write a first line, as you'd say it to them, that shows you understand why they're asking. If it's about your body, alcohol or drugs, you can skip this. \"No\" is enough.",
       sample: "I know you're short of people this weekend.",
     },
     {

@@ -21,6 +21,8 @@ export const selfValidation: SkillText = {
     'my feelings are valid',
     'reassurance',
     'beating myself up',
+    'self-hatred',
+    "what's wrong with me",
   ],
   cautions: [],
   isIntro: false,
@@ -34,7 +36,7 @@ export const selfValidation: SkillText = {
     {
       kind: 'write',
       title: 'What is true for me',
-      text: 'State what you feel as a plain fact. Leave off any "stupid", "just" or "shouldn\'t".',
+      text: 'State what you feel as a plain fact. Leave out words like "silly" and "shouldn\'t".',
       sample: 'I feel hurt and a bit lonely.',
     },
     {
@@ -58,7 +60,7 @@ export const selfValidation: SkillText = {
     },
     {
       kind: 'breathing',
-      title: 'Say them to yourself',
+      title: 'Say it to yourself',
       text: "Offer yourself that line each time you breathe out. It's all right if it feels strange or you don't believe it yet.",
       pace: { in: 4, out: 6 },
       breaths: 4,
@@ -67,7 +69,7 @@ export const selfValidation: SkillText = {
       kind: 'write',
       title: 'Acting as if it matters',
       text: 'What is one small thing you would do for someone who felt this way? See if you can do it for you.',
-      sample: 'Buy a slice of cake on the way home and ring my sister.',
+      sample: 'Pick up some flowers on the way home and ring my sister.',
     },
   ],
 };

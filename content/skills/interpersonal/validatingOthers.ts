@@ -21,6 +21,7 @@ export const validatingOthers: SkillText = {
     "they're upset",
     'understand',
     'stop fixing',
+    'help a friend',
   ],
   cautions: [],
   isIntro: false,
@@ -64,7 +65,7 @@ export const validatingOthers: SkillText = {
     {
       kind: 'choose',
       title: 'Meet them as an equal',
-      text: 'Treat them as a capable person in a painful spot. What could you do next that neither lectures nor takes over?',
+      text: 'Treat them as a capable person in a painful spot. What could you do next that neither lectures nor takes over? If you fear for their life, call a crisis line or emergency services.',
       options: [
         'Ask, "Ideas, or just company?"',
         'Say honestly how it touches me',
