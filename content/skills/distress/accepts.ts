@@ -5,7 +5,7 @@ export const accepts: SkillText = {
   id: 'accepts',
   title: 'Distract with ACCEPTS',
   icon: 'shuffle-outline',
-  summary: 'Seven ways to give your mind somewhere else to be until the worst has eased.',
+  summary: 'Seven ways to give your mind somewhere else to be while the feeling is at its worst.',
   whenToUse:
     "When a feeling or an urge is too strong to face and the problem can't be fixed right now. It is a short break, and you can come back to the problem later.",
   example:
@@ -23,6 +23,8 @@ export const accepts: SkillText = {
     'crisis',
     'overthinking',
     'craving',
+    'hurt myself',
+    'cutting',
   ],
   cautions: ['PA'],
   isIntro: false,
@@ -44,21 +46,21 @@ export const accepts: SkillText = {
       title: 'Contributing',
       text: 'Do one small, kind thing for someone else. Which is easiest from where you are?',
       options: [
-        'Send a thank-you text',
-        'Ask a friend about their day',
-        'Feed a pet or water a plant',
-        'Do a chore for someone',
+        'Thanking someone',
+        'Asking a friend about their day',
+        'Feeding a pet or watering a plant',
+        'Doing a chore for someone',
       ],
     },
     {
       kind: 'read',
       title: 'Comparisons',
-      text: 'Think of another hard day that you got through. You found a way then, even though it hurt. If comparing makes you feel worse, move on.',
+      text: 'Compare now with a hard time that has since eased. It may have felt endless then, too. If comparing makes you feel worse, go to the next step.',
     },
     {
       kind: 'choose',
       title: 'Emotions',
-      text: 'Put on something with a different mood from the one you are in.',
+      text: 'Find something to watch or hear with a different mood from the one you are in.',
       options: [
         'A funny video',
         'A song with a bounce',
@@ -76,7 +78,7 @@ export const accepts: SkillText = {
     {
       kind: 'timed',
       title: 'Thoughts',
-      text: 'Name a food that starts with A. Then B, then C. Skip any letter that you get stuck on.',
+      text: 'Name an animal that starts with A. Then B, then C. Skip any letter that you get stuck on.',
       seconds: 60,
     },
     {
@@ -87,7 +89,7 @@ export const accepts: SkillText = {
         'Suck a strong mint',
         'Taste something sour',
         'Smell coffee or soap',
-        'Sip a cold drink',
+        'Sip some cool water',
         'Feel fresh air on my face',
       ],
     },

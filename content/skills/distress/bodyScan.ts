@@ -21,6 +21,7 @@ export const bodyScan: SkillText = {
     'numb',
     'wind down',
     'body awareness',
+    'insomnia',
   ],
   cautions: ['IN'],
   isIntro: false,
@@ -34,20 +35,20 @@ export const bodyScan: SkillText = {
     {
       kind: 'breathing',
       title: 'Arrive',
-      text: 'Feel how heavy you are. Let whatever is under you do the holding.',
+      text: 'Notice where you touch the chair, the bed or the floor. Let it support you.',
       pace: { in: 4, out: 5 },
       breaths: 3,
     },
     {
       kind: 'timed',
       title: 'Feet and legs',
-      text: 'Start with your toes. Are they warm, cool, tingling or blank? Travel slowly up through your ankles, knees and thighs.',
+      text: 'Start with your toes. Are they warm, cool, tingling or blank? Travel slowly up through your heels, ankles and knees.',
       seconds: 60,
     },
     {
       kind: 'timed',
-      title: 'Back, belly and chest',
-      text: 'Feel your back against what is behind it. Then come round to the front, where the breath moves. There is nothing to fix.',
+      title: 'Back and ribs',
+      text: 'Feel your back against what is behind it. Then notice your ribs moving as you breathe. There is nothing to fix.',
       seconds: 60,
     },
     {
@@ -59,7 +60,7 @@ export const bodyScan: SkillText = {
     {
       kind: 'timed',
       title: 'Neck and head',
-      text: 'Notice your throat, your jaw, your eyes and your scalp. Feeling nothing in a place is a finding too.',
+      text: 'Notice your neck, your jaw, your eyes and your scalp. Feeling nothing in a place is fine too.',
       seconds: 45,
     },
     {

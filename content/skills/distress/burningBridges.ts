@@ -43,7 +43,7 @@ export const burningBridges: SkillText = {
         'A supply at home',
         'Saved card details',
         'A place I pass',
-        'A secret nobody knows',
+        'Keeping it a secret',
         'A ready excuse',
       ],
       multiple: true,
@@ -51,7 +51,7 @@ export const burningBridges: SkillText = {
     {
       kind: 'timed',
       title: 'Close one now',
-      text: "Block, delete or cancel one of them. If your body may depend on alcohol, sedatives or opioids, don't cut off your supply yet. Use this time to contact a doctor.",
+      text: "Block, delete or cancel one of them. If your body may depend on alcohol, sedatives or opioids, don't stop suddenly. Use this time to contact a doctor instead.",
       seconds: 120,
     },
     {

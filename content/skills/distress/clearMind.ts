@@ -9,7 +9,7 @@ export const clearMind: SkillText = {
   whenToUse:
     'When recovery is going well enough that you are dropping your safeguards, or when the habit has started making your plans for you.',
   example:
-    'Six months sober, Fran thinks she could easily go back to the Friday pub quiz alone. She recognises the "I\'m cured" feeling. She enjoys how far she has come, and asks the team to brunch instead.',
+    'A year after her last cigarette, Fran thinks she could join the smokers outside, just for the chat. She recognises the "I\'m cured" feeling. She is proud of her year, and catches up with them at lunch instead.',
   keywords: [
     'clear mind',
     'clean mind',
@@ -29,7 +29,7 @@ export const clearMind: SkillText = {
     {
       kind: 'read',
       title: 'Three places to stand',
-      text: 'In what DBT calls addict mind, the habit is in charge. In clean mind, you have stopped and feel immune. In clear mind, you have stopped and you still watch for risk.',
+      text: 'In what DBT calls addict mind, the habit is in charge. In clean mind, you have stopped and think that the risk is over. In clear mind, you have stopped and you still watch for risk.',
     },
     {
       kind: 'choose',

@@ -8,9 +8,9 @@ export const communityReinforcement: SkillText = {
   summary:
     'Arrange your days and your company so that life without the habit is more rewarding than life with it.',
   whenToUse:
-    'When you have stopped or cut down and life feels flat or lonely. Willpower tires, so it helps to have something to look forward to.',
+    'When you have stopped or cut down and life feels flat or lonely. Willpower alone is hard going, so it helps to have something to look forward to.',
   example:
-    "Without weed, Dev's evenings feel empty. He sees that what he misses most is the company. He joins a Tuesday five-a-side game, and puts the money he saves towards gig tickets with his cousin.",
+    'Dev no longer drinks after work, and finds that he misses the joking around more than the beer. He joins a Tuesday football game, and puts the money he saves towards concert tickets with his cousin.',
   keywords: [
     'reinforcement',
     'rewards',
@@ -51,7 +51,7 @@ export const communityReinforcement: SkillText = {
     {
       kind: 'write',
       title: 'Who is glad when I do well',
-      text: 'Name a person or a group that makes it easier to stay stopped. If there is nobody yet, where could you look?',
+      text: 'Name a person or a group that makes it easier to keep away from the habit. If there is nobody yet, where could you look?',
       sample: 'My cousin Ria. Maybe the recovery meeting at the library.',
     },
     {
@@ -63,7 +63,7 @@ export const communityReinforcement: SkillText = {
     {
       kind: 'write',
       title: 'My reward',
-      text: 'Pick something good that comes soon after each habit-free stretch, and only then.',
+      text: 'Pick a treat to have soon after each stretch without the habit. Make it an extra. Meals, rest and support never have to be earned.',
       sample: 'A cinema ticket on Sunday, with the money I did not spend.',
     },
     {

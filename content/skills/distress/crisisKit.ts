@@ -10,7 +10,7 @@ export const crisisKit: SkillText = {
   whenToUse:
     'When you feel fairly calm and know that hard moments may come again. A kit goes alongside any safety plan that you have made with a professional.',
   example:
-    'Ash keeps a shoebox by the bed with mints, thick socks, a puzzle book, a photo of the dog and a card that says, "Breathe. Then ring Mo." On a bad night, the only thing to remember is the box.',
+    'Nights are hardest for Remy, so a bag stays by the bed. In it are thick socks, hand cream, a pack of cards and a note: "Socks first. Then ring Mo." At 3 a.m., the only thing to remember is the bag.',
   keywords: [
     'crisis kit',
     'coping box',
@@ -76,7 +76,7 @@ export const crisisKit: SkillText = {
     {
       kind: 'choose',
       title: 'Make the space safer',
-      text: 'Is there anything at home that would put you at risk on a bad night? Choose a way to put it further off.',
+      text: 'Is there anything at home that would put you at risk on a bad night? Choose a way to put it out of reach.',
       options: [
         'Ask someone to hold it for me',
         'Get rid of it safely',

@@ -21,6 +21,9 @@ export const currentThoughts: SkillText = {
     'spiralling',
     'spiraling',
     'obsessing',
+    'ruminating',
+    'racing thoughts',
+    'negative thoughts',
   ],
   cautions: ['IN'],
   isIntro: false,
@@ -57,7 +60,7 @@ export const currentThoughts: SkillText = {
     {
       kind: 'timed',
       title: 'Change the voice',
-      text: 'Say the loud thought very slowly, then in the voice of a station announcer. Listen to it as a string of sounds.',
+      text: 'Say the loud thought very slowly, then in the voice of a weather forecaster. Listen to it as a string of sounds. Skip this if it feels like mocking yourself.',
       seconds: 20,
     },
     {

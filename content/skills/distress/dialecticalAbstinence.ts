@@ -68,7 +68,7 @@ export const dialecticalAbstinence: SkillText = {
     {
       kind: 'read',
       title: 'Know the emergency signs',
-      text: "With drink or drugs, a slip is riskier after a break, when you mix them, or when you are alone. If someone can't be woken, breathes slowly or has a seizure, call the emergency number.",
+      text: "Alcohol and drugs are riskier after a break. If opioids are involved, ask a pharmacist for naloxone. If someone won't wake, is breathing very slowly or has a seizure, call your emergency number.",
     },
     {
       kind: 'write',
@@ -79,7 +79,7 @@ export const dialecticalAbstinence: SkillText = {
     {
       kind: 'timed',
       title: 'Make the promise',
-      text: 'Put the slip plan to the back of your mind. Say what you are stopping, and for how long, as if the matter is closed.',
+      text: 'Put the slip plan to the back of your mind. Say what you are stopping, and for how long, as though it were settled.',
       seconds: 15,
     },
   ],

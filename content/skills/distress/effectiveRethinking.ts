@@ -22,6 +22,7 @@ export const effectiveRethinking: SkillText = {
     'exam',
     'dread',
     'reframe',
+    'nervous',
   ],
   cautions: [],
   isIntro: false,
@@ -29,7 +30,7 @@ export const effectiveRethinking: SkillText = {
     {
       kind: 'write',
       title: 'The moment that gets me',
-      text: 'Name one situation that reliably sends your stress up.',
+      text: 'Name one everyday situation that sends your stress up. Leave out anything dangerous or traumatic.',
       sample: 'Being asked a question in front of the class.',
     },
     {

@@ -8,7 +8,7 @@ export const halfSmile: SkillText = {
   summary:
     'Soften your face into the faintest smile. It is a private signal to yourself, not a mask for others.',
   whenToUse:
-    'When you are irritated or resentful about something you have to put up with, and your face has set hard.',
+    "When you are irritated or resentful about an everyday thing that you can't change, and your face has set hard.",
   example:
     'The train is delayed again. Ruth feels her jaw lock. She lets her face go slack, then lifts the corners of her mouth so slightly that nobody could tell. The wait is just as long, and a bit less of a battle.',
   keywords: [
@@ -42,7 +42,7 @@ export const halfSmile: SkillText = {
     {
       kind: 'timed',
       title: 'Lift the corners',
-      text: "Raise the corners of your mouth by a hair. A mirror would barely show it. You don't have to feel happy.",
+      text: "Raise the corners of your mouth the tiniest bit. A mirror would barely show it. You don't have to feel happy.",
       seconds: 20,
     },
     {
@@ -54,7 +54,7 @@ export const halfSmile: SkillText = {
     {
       kind: 'choose',
       title: 'Notice any shift',
-      text: 'How does the annoying thing seem from behind this face?',
+      text: 'How does the annoying thing seem now?',
       options: [
         'A little smaller',
         'The same, but I am softer',

@@ -5,9 +5,9 @@ export const improveTheMoment: SkillText = {
   id: 'improve-the-moment',
   title: 'IMPROVE the Moment',
   icon: 'partly-sunny-outline',
-  summary: 'Seven small ways to make a painful stretch of time a little easier to bear.',
+  summary: 'Seven small things that may make a painful stretch of time a little easier to bear.',
   whenToUse:
-    "When you can't leave or fix what is happening and have to get through it, such as a long night or a wait for news.",
+    'When there is nothing to do about something but get through it, such as a long night or a wait for news. If you are in danger or thinking of ending your life, tap "I\'m struggling" first.',
   example:
     'Ana is waiting in a hospital corridor. She pictures her gran\'s kitchen, loosens her jaw and tells herself, "I only have to do this minute." Then she does the next one.',
   keywords: [
@@ -23,6 +23,9 @@ export const improveTheMoment: SkillText = {
     'despair',
     'crisis',
     'safe place',
+    'suicidal',
+    'want to die',
+    "can't go on",
   ],
   cautions: [],
   isIntro: false,
@@ -30,20 +33,20 @@ export const improveTheMoment: SkillText = {
     {
       kind: 'timed',
       title: 'Imagery',
-      text: 'Picture a calm, safe place, real or made up. Notice its light and its sounds. Your eyes can stay open.',
+      text: 'Picture a place where you could rest, real or made up. Notice its light and its sounds. Your eyes can stay open.',
       seconds: 40,
     },
     {
       kind: 'choose',
       title: 'Meaning',
-      text: "What could be worth getting through this for, even a little? It is okay if you can't feel it right now.",
+      text: 'What still matters to you, even a little? Pain can hide it for a while. If nothing seems to, tap "I\'m struggling" and tell someone that.',
       options: [
         'Someone I love',
         'An animal who knows me',
         'Something I want to see or do',
         'What I believe in',
         'The chance that things change',
-        "I don't know yet",
+        "I can't feel it right now",
       ],
     },
     {
@@ -67,7 +70,7 @@ export const improveTheMoment: SkillText = {
     {
       kind: 'choose',
       title: 'Vacation',
-      text: 'Give yourself 15 minutes off, with nothing to sort out. Where will you take it?',
+      text: 'Plan a tiny holiday: 15 minutes with nothing to sort out. Where will you take it?',
       options: [
         'Under a blanket',
         'On the floor with cushions',
@@ -79,7 +82,7 @@ export const improveTheMoment: SkillText = {
     {
       kind: 'choose',
       title: 'Encouragement',
-      text: 'Pick a line and say it to yourself twice. If this is too much to carry alone, tap "I\'m struggling" to call someone.',
+      text: 'Pick a line and say it to yourself twice. Use the voice that you would use for a friend.',
       options: [
         'I can do the next minute',
         'Feelings move, even this one',

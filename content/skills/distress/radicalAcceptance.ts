@@ -8,7 +8,7 @@ export const radicalAcceptance: SkillText = {
   summary:
     'Let a painful fact be a fact, with your mind and your body, so that less of you goes into fighting it.',
   whenToUse:
-    'When something can\'t be undone and you keep circling "this shouldn\'t have happened". The pain may stay. What can ease is the extra suffering of the fight.',
+    'When something can\'t be undone and you keep thinking "this shouldn\'t have happened". The pain may stay. What can ease is the extra suffering of the fight.',
   example:
     'Tom didn\'t get the flat, and has spent a week rearguing it in his head. He says aloud, "It went to someone else." He feels the disappointment properly for the first time. Later he opens the listings again.',
   keywords: [
@@ -24,6 +24,8 @@ export const radicalAcceptance: SkillText = {
     "can't change it",
     'resentment',
     'stuck in the past',
+    'rejected',
+    'heartbroken',
   ],
   cautions: ['AC'],
   isIntro: true,
@@ -71,7 +73,7 @@ export const radicalAcceptance: SkillText = {
     {
       kind: 'write',
       title: 'What I would do next',
-      text: 'Suppose you had already accepted this, all the way. What is one thing you would do?',
+      text: 'If you were no longer fighting this fact, what is one thing you would do?',
       sample: 'Stop checking their photos, and make a plan for that Saturday.',
     },
     {

@@ -21,6 +21,8 @@ export const selfEncouragement: SkillText = {
     'giving up',
     'hate myself',
     'confidence',
+    'worthless',
+    'failure',
   ],
   cautions: [],
   isIntro: false,

@@ -21,8 +21,9 @@ export const selfSoothe: SkillText = {
     'upset',
     'cosy',
     'cozy',
-    "can't sleep",
     'crisis',
+    'heartbroken',
+    'alone',
   ],
   cautions: [],
   isIntro: false,
@@ -49,7 +50,7 @@ export const selfSoothe: SkillText = {
     {
       kind: 'choose',
       title: 'Sound',
-      text: 'What would be gentle to hear? Put it on if you can.',
+      text: 'What would be gentle to hear? If you have a way to play it or find it, do that now.',
       options: ['Slow music', 'Rain or waves', 'A voice I like', 'My own humming', 'Quiet'],
     },
     {
@@ -57,7 +58,7 @@ export const selfSoothe: SkillText = {
       title: 'Smell or taste',
       text: 'Pick one small comfort to smell or taste. Take your time over it.',
       options: [
-        'A warm, alcohol-free drink',
+        'Warm tea or cocoa',
         'Soap or hand cream',
         'Clean clothes',
         'A piece of fruit',
@@ -73,7 +74,7 @@ export const selfSoothe: SkillText = {
     {
       kind: 'read',
       title: 'Keep it close',
-      text: 'Keep that comfort with you for a while. Being gentle with yourself can feel odd at first. You are allowed it anyway.',
+      text: 'Keep that comfort with you for a while. Being gentle with yourself can feel odd at first. You can have it all the same.',
     },
   ],
 };

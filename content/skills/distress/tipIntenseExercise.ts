@@ -5,9 +5,9 @@ export const tipIntenseExercise: SkillText = {
   id: 'tip-intense-exercise',
   title: 'TIP: Intense Exercise',
   icon: 'bicycle-outline',
-  summary: 'A short burst of hard movement gives the energy of anger or fear somewhere to go.',
+  summary: 'A short burst of hard movement can give the energy of anger or fear somewhere to go.',
   whenToUse:
-    'When you are pacing, shaking or too wound up to sit still, and your body is well enough to move.',
+    'When you are pacing, shaking or too wound up to sit still, and your body is well enough to move. This is the I in TIP, a set of skills that calm a feeling through the body.',
   example:
     'Mia leaves a meeting so angry that she wants to quit on the spot. She walks round the block as fast as she can for ten minutes. She comes back still cross, and no longer about to resign.',
   keywords: [
@@ -22,7 +22,8 @@ export const tipIntenseExercise: SkillText = {
     "can't sit still",
     'wound up',
     'crisis',
-    'workout',
+    'anger',
+    'furious',
   ],
   cautions: ['EX'],
   isIntro: false,
@@ -30,12 +31,12 @@ export const tipIntenseExercise: SkillText = {
     {
       kind: 'choose',
       title: 'Pick a movement',
-      text: 'Choose one that is safe for your body, here and now. Skip this skill if you are unwell, have a heart problem, have barely eaten, or have had alcohol or drugs.',
+      text: 'Skip this if you have a heart problem or an eating disorder, feel unwell, have barely eaten, or have had alcohol or drugs. Otherwise, pick one that suits your body.',
       options: [
         'March or jog on the spot',
         'Walk fast, somewhere safe',
         'Dance hard',
-        'Jumping jacks',
+        'Step quickly from side to side',
         'Pump my arms while seated',
       ],
     },
@@ -48,7 +49,7 @@ export const tipIntenseExercise: SkillText = {
     {
       kind: 'timed',
       title: 'Speed up',
-      text: 'Go faster, until you are puffing but can still say a few words. Put the feeling into the movement. You can stop early.',
+      text: 'Go faster, until you are breathing hard but can still say a few words. Put the feeling into the movement. You can stop early.',
       seconds: 180,
     },
     {
@@ -60,7 +61,7 @@ export const tipIntenseExercise: SkillText = {
     {
       kind: 'choose',
       title: 'See what is left',
-      text: 'How much of that energy is left? It can take ten minutes or more to shift. Pick what your body needs next.',
+      text: 'How much of that energy is left? It can take ten minutes or more to shift. What does your body need next?',
       options: [
         'A few more minutes of moving',
         'An easy walk',

@@ -8,7 +8,7 @@ export const tipPacedBreathing: SkillText = {
   summary:
     'Breathe out for longer than you breathe in. It can slow a racing body, and you can do it anywhere.',
   whenToUse:
-    'When panic, anger or dread has sped you up and you need something that takes no equipment and that nobody will notice.',
+    'When panic, anger or dread has sped you up. It needs no equipment, and other people are unlikely to notice. It is one of the two Ps in TIP, which is why some write TIPP.',
   example:
     'On a packed bus, Omar feels panic rising. He looks at the seat in front and breathes in for four, out for six. Three stops later he is still uneasy, but able to stay on.',
   keywords: [
@@ -24,14 +24,19 @@ export const tipPacedBreathing: SkillText = {
     "can't sleep",
     'crisis',
     'slow breathing',
+    'anxious',
+    'anxiety attack',
+    'panicking',
+    'scared',
+    'freaking out',
   ],
   cautions: ['IN'],
   isIntro: false,
   steps: [
     {
       kind: 'read',
-      title: 'Get supported',
-      text: 'Sit down or lean on something. Keep your eyes open. If you get dizzy at any point, go back to your usual breathing.',
+      title: 'Get settled',
+      text: 'Sit or lean on something, with your eyes open. If you get dizzy, go back to your usual breathing. For new or severe chest pain, call your emergency number.',
     },
     {
       kind: 'breathing',
@@ -56,7 +61,7 @@ export const tipPacedBreathing: SkillText = {
     {
       kind: 'read',
       title: 'Again, or something else',
-      text: 'You can go back for another round. If the breathing made things worse, leave it. Press your feet down and name three things you can see.',
+      text: 'You can go back for another round. If the breathing made things worse, press your feet down instead, and name three things you can see.',
     },
   ],
 };

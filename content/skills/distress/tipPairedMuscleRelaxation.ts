@@ -7,7 +7,7 @@ export const tipPairedMuscleRelaxation: SkillText = {
   icon: 'contract-outline',
   summary: 'Tighten your muscles as you breathe in. Let go as you breathe out, and think the word "relax".',
   whenToUse:
-    'When stress has you clenched and braced. Practising on calm days helps your body link the word with letting go.',
+    'When stress has you clenched and braced. Practising on calm days can help your body link the word with letting go.',
   example:
     'In the dentist\'s waiting room, Sam\'s shoulders are up by his ears. He tightens them as he breathes in, then thinks "relax" and lets them fall. He does the same with his hands and legs.',
   keywords: [
@@ -23,6 +23,9 @@ export const tipPairedMuscleRelaxation: SkillText = {
     "can't sleep",
     'anxiety',
     'crisis',
+    'stressed',
+    'anxious',
+    'insomnia',
   ],
   cautions: ['PA'],
   isIntro: false,
@@ -30,12 +33,12 @@ export const tipPairedMuscleRelaxation: SkillText = {
     {
       kind: 'read',
       title: 'Sit or lie down',
-      text: 'Let a chair, a bed or the floor take your weight. Each squeeze should be gentle and never hurt. Leave out any part that is sore or injured.',
+      text: 'Rest on a chair, a bed or the floor, with your phone where you can see it. Each squeeze should be gentle and never hurt. Leave out any part that is sore or injured.',
     },
     {
       kind: 'breathing',
       title: 'Hands',
-      text: 'Breathe in and make fists, without digging in your nails. Breathe out, think "relax" and let them fall open.',
+      text: 'Breathe in and stretch your fingers out stiff and wide. Breathe out, think "relax" and let them go soft.',
       pace: { in: 5, out: 7 },
       breaths: 3,
     },
@@ -49,7 +52,7 @@ export const tipPairedMuscleRelaxation: SkillText = {
     {
       kind: 'breathing',
       title: 'Legs',
-      text: 'Breathe in and tighten your thighs. Breathe out, think "relax" and let your legs go heavy.',
+      text: 'Breathe in and tighten your legs. Breathe out, think "relax" and let them go loose.',
       pace: { in: 5, out: 7 },
       breaths: 3,
     },

@@ -7,7 +7,7 @@ export const tipTemperature: SkillText = {
   icon: 'water-outline',
   summary: 'Cold water on your face can slow your heart and take the edge off a very strong feeling.',
   whenToUse:
-    "When a feeling is so strong that you can't think or take anything in. Any relief tends to be brief, so use it to reach your next safe step.",
+    "When a feeling is so strong that you can't think or take anything in. Any relief tends to be brief, so use it to reach your next safe step. TIP, or TIPP, stands for Temperature, Intense exercise, Paced breathing and Paired muscle relaxation.",
   example:
     "After an argument, Priya is shaking and can't think. She sits down, leans forward and holds a cold, wet cloth over her eyes and cheeks. After two goes she feels steady enough to phone a friend.",
   keywords: [
@@ -21,8 +21,10 @@ export const tipTemperature: SkillText = {
     'calm down fast',
     'overwhelmed',
     'crisis',
-    'self-harm',
     "can't think",
+    'panic attack',
+    'freaking out',
+    'ice water',
   ],
   cautions: ['CO', 'PA'],
   isIntro: false,
@@ -30,7 +32,7 @@ export const tipTemperature: SkillText = {
     {
       kind: 'read',
       title: 'Check it is safe for you',
-      text: 'Skip this skill if you have a heart problem, an eating disorder or an allergy to cold. Skip it after alcohol, drugs or medicine that affects your heart rate. You can try Paced Breathing instead.',
+      text: 'Skip this if you have a heart problem, an eating disorder or an allergy to cold, or take medicine that affects your heart rate. Skip it after alcohol or drugs too. Try Paced Breathing instead.',
     },
     {
       kind: 'choose',
@@ -38,7 +40,7 @@ export const tipTemperature: SkillText = {
       text: 'Pick what is nearest. Cold tap water is enough. It should not be icy, and it should not hurt.',
       options: [
         'A cold, wet cloth',
-        'A bowl of cold water',
+        'Cold, wet hands',
         'A cool pack in a damp towel',
         'Splashes from the tap',
       ],
@@ -51,7 +53,7 @@ export const tipTemperature: SkillText = {
     {
       kind: 'timed',
       title: 'Cool your face',
-      text: 'Close your eyes and hold your breath. Get the cold onto your eyes and cheeks. Count to 15, then stop and breathe. Breathe sooner if you need to.',
+      text: 'Hold your breath and put the cold over your closed eyes and your cheeks. Count to 15, then take it away and breathe. Stop sooner if you need to.',
       seconds: 20,
     },
     {
@@ -63,13 +65,12 @@ export const tipTemperature: SkillText = {
     {
       kind: 'choose',
       title: 'Use the next few minutes',
-      text: 'The feeling may build again, so pick your next move now. Get up slowly.',
+      text: 'Get up slowly. The feeling may build again, so what will you do next? To call a crisis line, tap "I\'m struggling".',
       options: [
-        'Cool my face once more',
-        'Do some slow breathing',
-        'Go and sit with someone',
-        'Phone a friend',
-        'Phone a crisis line',
+        "I'll cool my face once more",
+        "I'll breathe slowly for a while",
+        "I'll sit with someone safe",
+        "I'll let a friend know how I am",
       ],
     },
   ],

@@ -8,7 +8,7 @@ export const urgeSurfing: SkillText = {
   summary:
     "Ride an urge by watching it closely. Urges tend to rise, crest and fall, even when you don't act on them.",
   whenToUse:
-    'When a craving or an impulse says that it will only grow until you give in, and you are safe enough to sit and watch it.',
+    "When a craving or an impulse says that it will only grow until you give in, and you are safe enough to sit and watch it. It isn't for riding out hunger, or withdrawal that needs a doctor.",
   example:
     'After dinner, Marta badly wants a cigarette. She finds the craving in her throat and hands, and follows it as it builds, dips and builds again. Twenty minutes on, it is faint enough to ignore.',
   keywords: [
@@ -31,7 +31,7 @@ export const urgeSurfing: SkillText = {
     {
       kind: 'read',
       title: 'Get some distance',
-      text: 'Move away from whatever the urge wants you to use. If you don\'t think you can stay safe, tap "I\'m struggling" and call someone instead.',
+      text: 'Go somewhere that makes the urge harder to act on. If you don\'t think you can stay safe, tap "I\'m struggling" and call someone instead.',
     },
     {
       kind: 'choose',
@@ -68,7 +68,7 @@ export const urgeSurfing: SkillText = {
     {
       kind: 'read',
       title: 'There may be more waves',
-      text: 'You have just had an urge and spent these minutes watching it. Some take half an hour or more to fade. You can ride again, get busy, or find company.',
+      text: 'You have spent these minutes watching an urge instead of obeying it. Some urges take half an hour or more to fade. You can ride again, get busy, or find company.',
     },
   ],
 };

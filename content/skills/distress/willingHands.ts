@@ -47,7 +47,7 @@ export const willingHands: SkillText = {
     {
       kind: 'timed',
       title: 'Stay open to it',
-      text: 'Think of what you have been pushing against. Your only job is to keep your hands open. If they close, open them again.',
+      text: 'Think of an everyday fact that makes you cross, not a time when you were harmed. Keep your hands open. If they close, open them again.',
       seconds: 60,
     },
     {
@@ -58,7 +58,7 @@ export const willingHands: SkillText = {
         'In a hard conversation',
         'While I wait for something',
         'After reading a message',
-        'Lying in bed',
+        'When plans change',
         'When an old grudge comes up',
       ],
     },

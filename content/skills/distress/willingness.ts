@@ -5,7 +5,7 @@ export const willingness: SkillText = {
   id: 'willingness',
   title: 'Willingness',
   icon: 'enter-outline',
-  summary: 'Notice where you have dug in your heels, and do what the situation needs anyway.',
+  summary: 'Notice where you have dug in your heels, and choose to do what would help.',
   whenToUse:
     'When you know what would help and everything in you says "I won\'t". DBT calls that wilfulness. Everyone has it at times.',
   example:
@@ -18,10 +18,10 @@ export const willingness: SkillText = {
     "don't want to",
     'refusing',
     'giving up',
-    "what's the point",
     'resistance',
     'stuck',
     'control',
+    'procrastinating',
   ],
   cautions: ['AC'],
   isIntro: false,
@@ -48,13 +48,13 @@ export const willingness: SkillText = {
     {
       kind: 'write',
       title: 'What feels at risk',
-      text: 'Refusing is often a way of guarding something. What are you afraid would happen if you went along with what is needed?',
+      text: 'Refusing is often a way of guarding something. What are you afraid would happen if you did the thing that would help?',
       sample: 'If I ask for more time, they will see that I am not coping.',
     },
     {
       kind: 'breathing',
-      title: 'Unfold',
-      text: 'Uncross your arms and legs. With each breath out, let your body look a bit more like someone who might say yes.',
+      title: 'Loosen your grip',
+      text: 'Digging in often shows in the jaw, the shoulders and the hands. As you breathe out, let one of them soften.',
       pace: { in: 4, out: 6 },
       breaths: 4,
     },

@@ -34,7 +34,7 @@ export const askWiseMind: SkillText = {
     {
       kind: 'write',
       title: 'The answer I am hoping for',
-      text: 'Own up to what you want to hear. That makes it easier to tell apart from what you know.',
+      text: 'Write what you would like to hear. That makes it easier to tell apart from what you know.',
       sample: 'Yes, go on, send it.',
     },
     {
@@ -67,7 +67,7 @@ export const askWiseMind: SkillText = {
     {
       kind: 'read',
       title: 'If you are not sure',
-      text: 'Sleep on it, or talk it over, and ask again. An answer that tells you to harm yourself is pain speaking. If you heard that, tap "I\'m struggling".',
+      text: 'Sleep on it, or talk it over, and ask again. An answer that tells you to harm yourself is pain speaking, not Wise Mind. If you heard that, tap "I\'m struggling".',
     },
   ],
 };

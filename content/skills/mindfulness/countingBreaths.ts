@@ -27,7 +27,7 @@ export const countingBreaths: SkillText = {
     {
       kind: 'choose',
       title: 'Find the breath',
-      text: 'Sit so that you are upright and at ease. Where is your breathing easiest to feel?',
+      text: 'Sit or lie in a way that feels easy. Where is your breathing easiest to feel?',
       options: ['At my nose', 'In my chest', 'In my belly', 'Under a hand on my ribs'],
     },
     {

@@ -34,13 +34,13 @@ export const describe: SkillText = {
     {
       kind: 'write',
       title: 'What I saw and heard',
-      text: "Pick a moment from today that stuck with you. Write only what your eyes and ears picked up. Other people's motives can't be seen.",
+      text: "Pick a small moment from today that stuck with you. Write only what your eyes and ears picked up. Other people's motives can't be seen.",
       sample: 'I said hello. Nina nodded and kept walking.',
     },
     {
       kind: 'write',
       title: 'What my body did',
-      text: 'Give the place and the sensation.',
+      text: 'Where in your body did you feel it, and what was it like?',
       sample: 'Heat in my cheeks. A drop in my stomach.',
     },
     {

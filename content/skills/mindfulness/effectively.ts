@@ -8,7 +8,7 @@ export const effectively: SkillText = {
   summary: 'Keep your eye on what you want, and do what works in the situation that you are really in.',
   whenToUse: 'When being right, or how things ought to be, is getting in the way of what you need.',
   example:
-    'The clinic has lost Gil\'s booking. He wants to tell the receptionist exactly what he thinks of the place. But he wants to see a doctor more, so he asks, "What\'s my best chance of being seen today?"',
+    'The clinic has lost Gil\'s booking. He wants to tell the receptionist exactly what he thinks of the place. But seeing a doctor matters more, so he asks, "What\'s my best chance of being seen today?"',
   keywords: [
     'effective',
     'how skills',

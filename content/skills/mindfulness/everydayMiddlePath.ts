@@ -8,7 +8,7 @@ export const everydayMiddlePath: SkillText = {
   summary:
     'Notice where you have tipped to one extreme, and find a way that keeps what is true on both sides.',
   whenToUse:
-    'When you swing between all and nothing: strict then careless, flooded then shut off, pushing yourself then giving up.',
+    'When you swing between all and nothing: strict then careless, overwhelmed then numb, pushing yourself then giving up.',
   example:
     "Jess either studies until 2 a.m. or doesn't open a book for a week. She cares about the course, and she needs rest. She tries stopping at nine, with Saturdays off.",
   keywords: [
@@ -33,7 +33,7 @@ export const everydayMiddlePath: SkillText = {
       options: [
         'Logic and feeling',
         'Working and resting',
-        'Denying myself and indulging',
+        'Strict rules and no rules',
         'Changing and accepting myself',
         'Leaning on others and coping alone',
       ],

@@ -5,11 +5,11 @@ export const fiveSensesGrounding: SkillText = {
   id: 'five-senses-grounding',
   title: 'Five Senses Grounding',
   icon: 'earth-outline',
-  summary: 'Count down through your senses, from five to one, to find your way back to where you are.',
+  summary: 'Count down through your senses, from five to one, to help you come back to where you are.',
   whenToUse:
     "When you feel unreal, far away, panicky or pulled into a memory. It turns your attention outward, so it may suit you when breathing exercises don't.",
   example:
-    'In the supermarket, everything starts to feel distant. Noor grips the trolley and names five things she can see: red tin, blue sign, lemons, a pram, her own shoes. By the time she gets to smell, she feels more there.',
+    'A door slams, and Noor is pulled into an old memory. She looks around and names five things: blue mug, radiator, calendar, plant, her own shoes. By the time she gets to smell, she is more sure that it is today.',
   keywords: [
     'grounding',
     '54321',
@@ -23,6 +23,11 @@ export const fiveSensesGrounding: SkillText = {
     'numb',
     'anxiety',
     'triggered',
+    'panic attack',
+    'anxious',
+    'dissociating',
+    'derealisation',
+    'ptsd',
   ],
   cautions: [],
   isIntro: false,
@@ -30,7 +35,7 @@ export const fiveSensesGrounding: SkillText = {
     {
       kind: 'timed',
       title: 'Five things you see',
-      text: "Keep your eyes open and turn your head. Name five things you can see, out loud if you can. Skip any sense that doesn't work for you.",
+      text: "Keep your eyes open and look around. Name five things you can see, out loud if you can. Skip any sense that doesn't work for you.",
       seconds: 30,
     },
     {
@@ -64,8 +69,8 @@ export const fiveSensesGrounding: SkillText = {
     },
     {
       kind: 'choose',
-      title: 'How here I feel',
-      text: 'How present do you feel? If you are still far off, you might go round again with new things, or talk to someone.',
+      title: 'How present I feel',
+      text: 'If you still feel far off, you might go round again with new things, or talk to someone.',
       options: ['More here', 'Partly here', 'Still far away'],
     },
   ],

@@ -7,9 +7,9 @@ export const lovingKindness: SkillText = {
   icon: 'heart-outline',
   summary: 'Practise wishing someone well, starting where it is easy and working round to yourself.',
   whenToUse:
-    "When you feel hard towards yourself or other people. You don't have to feel warm for it to count, and you never have to include someone who harmed you.",
+    "When you feel harsh towards yourself or other people. You don't have to feel warm for it to count, and you never have to include someone who harmed you.",
   example:
-    'Kind words for herself stick in Rosa\'s throat, so she starts with her old dog. "May you be safe. May you feel at ease." After a while she tries, "May we both." That is as far as she goes today.',
+    'Kind words for herself stick in Rosa\'s throat, so she starts with her baby niece. "May you be safe. May you feel at ease." After a while she tries, "May we both be safe." That is as far as she goes today.',
   keywords: [
     'loving kindness',
     'metta',
@@ -22,6 +22,8 @@ export const lovingKindness: SkillText = {
     'kindness',
     'goodwill',
     'shame',
+    'self-hatred',
+    'worthless',
   ],
   cautions: ['IN'],
   isIntro: false,
@@ -29,7 +31,7 @@ export const lovingKindness: SkillText = {
     {
       kind: 'choose',
       title: 'Start where it is easy',
-      text: 'Who is simple to care about?',
+      text: 'Who do you find it easy to care about?',
       options: [
         'A pet',
         'A friend',

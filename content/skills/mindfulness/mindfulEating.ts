@@ -8,22 +8,10 @@ export const mindfulEating: SkillText = {
   summary:
     'Give a few mouthfuls your whole attention. It is about noticing, with no rules on what or how much.',
   whenToUse:
-    'When meals go by untasted. If food is a struggle for you, or you follow a meal plan, check with whoever supports you first, or practise with a drink.',
+    'When meals go by untasted. If food is a struggle for you, or you follow a meal plan, check with whoever supports you first, or try Mindful Listening instead.',
   example:
     'Theo usually finds that his toast has gone while he scrolls. Today he gives it the first three bites: the crunch, the salt, the butter soaking in. Then he eats the rest as usual.',
-  keywords: [
-    'eating',
-    'food',
-    'meal',
-    'taste',
-    'savour',
-    'savor',
-    'raisin',
-    'snack',
-    'mindless eating',
-    'rushing meals',
-    'tea',
-  ],
+  keywords: ['eating', 'food', 'meal', 'taste', 'savour', 'savor', 'raisin', 'snack', 'rushing meals', 'tea'],
   cautions: ['IN'],
   isIntro: false,
   steps: [
@@ -54,13 +42,13 @@ export const mindfulEating: SkillText = {
     {
       kind: 'timed',
       title: 'A few more',
-      text: 'Carry on at an easy pace. If thoughts about good or bad food turn up, notice them and return to the taste.',
+      text: 'Carry on at an easy pace. If thoughts about good or bad food turn up, notice them and return to the taste. If they get loud, leave the exercise and eat as usual.',
       seconds: 60,
     },
     {
       kind: 'choose',
       title: 'What stood out',
-      text: 'What did you pick up on? When you have answered, finish it however you like.',
+      text: 'What did you notice? Afterwards, carry on eating or drinking as you usually would.',
       options: [
         'Sweetness',
         'Salt or sharpness',

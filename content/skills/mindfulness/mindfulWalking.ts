@@ -9,7 +9,7 @@ export const mindfulWalking: SkillText = {
   whenToUse:
     'When you are restless, or have a short way to go anyway. If you use a wheelchair, follow each push or the feel of the ground rolling by.',
   example:
-    'Carmen usually reaches the station with no memory of the way. Today, from her gate to the postbox, she feels each heel land. She notices for the first time that the pavement slopes.',
+    'Carmen usually gets back from walking the dog with no memory of the way. Today, from her gate to the postbox, she feels each heel land. She notices for the first time that the pavement slopes.',
   keywords: [
     'walking',
     'walk',
@@ -28,7 +28,7 @@ export const mindfulWalking: SkillText = {
     {
       kind: 'choose',
       title: 'Pick a path',
-      text: 'Choose somewhere safe, away from traffic. Read each step while you are still, then look up and move.',
+      text: 'Choose somewhere safe, away from traffic. Read each instruction while you are still, then look up and move.',
       options: ['Across the room and back', 'Along a hallway', 'Round a garden or yard', 'A quiet path'],
     },
     {

@@ -7,9 +7,9 @@ export const nonjudgmentally: SkillText = {
   icon: 'pricetags-outline',
   summary: 'Swap verdicts like "stupid" and "awful" for what happened, what it led to and how you feel.',
   whenToUse:
-    'When harsh labels for yourself or others are stoking anger or shame. You can still dislike a thing, and still say that it did harm.',
+    'When harsh labels for yourself or others are stoking anger or shame. You can still dislike a thing, and still say that it did harm. With One-Mindfully and Effectively, it makes up the "how" skills: how you go about being mindful.',
   example:
-    'Ola burns the rice and thinks, "Useless." She tries again: "I left it on while I took a call. It\'s burnt, and I\'m hungry and annoyed." That version has something she can do about it.',
+    'Ola locks herself out and thinks, "Idiot." She tries again: "My keys are in my other coat. I\'m cold, and I\'m annoyed." With the name-calling gone, she remembers who has the spare.',
   keywords: [
     'nonjudgmental',
     'non-judgemental',
@@ -23,6 +23,9 @@ export const nonjudgmentally: SkillText = {
     'stupid',
     'blame',
     'shame',
+    'judgement',
+    'nonjudgemental',
+    'beating myself up',
   ],
   cautions: [],
   isIntro: false,
@@ -30,7 +33,7 @@ export const nonjudgmentally: SkillText = {
     {
       kind: 'write',
       title: 'The verdict',
-      text: 'Write one judgement that you have made today, just as it sounded. Look for words like good, bad, should or useless.',
+      text: 'Write one judgement that you have made today. Pick a mild one to practise on. Look for words like good, bad, should or useless.',
       sample: 'I am so lazy.',
     },
     {

@@ -7,9 +7,9 @@ export const observe: SkillText = {
   icon: 'eye-outline',
   summary: 'Notice what is here, around you and inside you, before you put any words to it.',
   whenToUse:
-    'When you are on autopilot, or lost in the past or the future. It is the first of DBT\'s three "what" skills: the things you do to be mindful.',
+    'When you are on autopilot, or lost in the past or the future. Observe, Describe and Participate are DBT\'s "what" skills: what you do to be mindful.',
   example:
-    'Waiting for the kettle, Jon is already arguing with tomorrow. He turns to the rumble of the water and the cool worktop under his palm. His mind leaves three times, and three times he brings it back.',
+    'Waiting for the kettle, Jon is already worrying about tomorrow. He turns to the rumble of the water and the cool worktop under his palm. His mind leaves three times, and three times he brings it back.',
   keywords: [
     'observe',
     'notice',
@@ -29,7 +29,7 @@ export const observe: SkillText = {
       kind: 'choose',
       title: 'Choose one thing',
       text: 'Pick something ordinary that is within reach.',
-      options: ['A cup', 'A key or a coin', 'My sleeve', 'A leaf or a stone', 'The surface next to me'],
+      options: ['A cup', 'A coin or a button', 'My sleeve', 'A leaf or a stone', 'The surface next to me'],
     },
     {
       kind: 'timed',
@@ -46,7 +46,7 @@ export const observe: SkillText = {
     {
       kind: 'timed',
       title: 'Notice what comes',
-      text: 'Let the object go. Notice whatever turns up next: a sound, an itch, a thought. Let each one come and go, without holding on or pushing.',
+      text: 'Let the object go. Notice whatever turns up next: a sound, an itch, a thought. Let each one come and go, without holding on or pushing it away.',
       seconds: 60,
     },
     {

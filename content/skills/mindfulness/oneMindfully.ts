@@ -9,7 +9,7 @@ export const oneMindfully: SkillText = {
   whenToUse:
     'When you are scattered across tasks, tabs and worries, and none of them is getting the whole of you.',
   example:
-    'Sol is eating lunch, answering email and half hearing a podcast. He shuts the laptop and takes out his earbuds. For ten minutes he only has lunch. Afterwards, he only does email.',
+    'Sol is eating lunch, answering email and half hearing a podcast. He shuts the laptop and takes out his earbuds. For ten minutes, lunch gets all of his attention. Then the email does.',
   keywords: [
     'one mindfully',
     'how skills',

@@ -8,7 +8,7 @@ export const participate: SkillText = {
   summary: 'Step all the way into what you are doing, instead of watching yourself do it.',
   whenToUse: 'When you feel self-conscious, or as if you are on the outside of your own life, looking in.',
   example:
-    'At a wedding, Hugh shuffles at the edge of the floor, wondering how he looks. For one song he gives all his attention to the drums. He only notices afterwards that he forgot to wonder.',
+    'At games night, Hugh is so busy wondering how he comes across that he misses his turn. For one round of charades he gives everything to being a penguin. Only afterwards does he notice that he forgot to wonder.',
   keywords: [
     'participate',
     'what skills',
@@ -27,7 +27,7 @@ export const participate: SkillText = {
   steps: [
     {
       kind: 'choose',
-      title: 'Pick something to join',
+      title: 'Pick an activity',
       text: 'Choose something that you can do right now, for two minutes.',
       options: [
         'Dance to one song',
@@ -41,13 +41,13 @@ export const participate: SkillText = {
     {
       kind: 'choose',
       title: 'Meet the commentator',
-      text: 'What is the voice on the sidelines likely to say? It can talk while you carry on.',
+      text: 'Part of your mind may stand back and comment. What is it likely to say? It can talk while you carry on.',
       options: [
-        'You look silly',
-        'You are doing it wrong',
-        'This is pointless',
-        'You have other things to do',
-        'Is it working yet?',
+        '"I look silly"',
+        '"I\'m doing it wrong"',
+        '"This is pointless"',
+        '"I have other things to do"',
+        '"Is it working yet?"',
       ],
     },
     {

@@ -9,7 +9,7 @@ export const threeStatesOfMind: SkillText = {
   whenToUse:
     'When you want to catch, a bit sooner, which state is steering. None of the three is bad, and each has its own signs.',
   example:
-    'On Monday, Kit nearly resigns over one comment. On Tuesday, he makes a spreadsheet and insists he feels nothing. On Wednesday, he admits that it stung and that he likes the job. He has visited all three.',
+    'On Monday, Kit wants to leave the band over one comment. On Tuesday, he lists its costs and benefits and insists he feels nothing. On Wednesday, he admits that it stung and that he loves playing. He has visited all three.',
   keywords: [
     'states of mind',
     'emotion mind',
@@ -43,7 +43,7 @@ export const threeStatesOfMind: SkillText = {
     {
       kind: 'choose',
       title: 'My reasonable mind',
-      text: "In reasonable mind, logic steers and feelings don't count. It is good for timetables, and less so for comforting a friend. What are your signs?",
+      text: 'In reasonable mind, logic steers and feelings get left out. It is good for timetables, and less so for comforting a friend. What are your signs?',
       options: [
         'I go cool and flat',
         'I make lists',

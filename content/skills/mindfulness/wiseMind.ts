@@ -22,6 +22,8 @@ export const wiseMind: SkillText = {
     'centered',
     'balance',
     'confused',
+    "can't decide",
+    "don't know what to do",
   ],
   cautions: [],
   isIntro: true,
@@ -46,8 +48,8 @@ export const wiseMind: SkillText = {
     },
     {
       kind: 'breathing',
-      title: 'Settle below the noise',
-      text: 'Imagine sinking into a deep, comfortable seat with each breath out. Let your attention come to rest low in your body.',
+      title: 'Let things settle',
+      text: 'Picture stirred-up water slowly clearing as you breathe. Rest your attention wherever you feel steadiest.',
       pace: { in: 4, out: 6 },
       breaths: 6,
     },
@@ -60,7 +62,7 @@ export const wiseMind: SkillText = {
     {
       kind: 'write',
       title: 'What Wise Mind says',
-      text: 'Write whatever came, even if it is "I don\'t know yet". Everyone has a Wise Mind, and nobody hears it all the time.',
+      text: 'Write whatever came, even if it is "I don\'t know yet". Everyone has a Wise Mind, and nobody hears it all the time. It never tells you to harm yourself.',
       sample: 'I am anxious and I love him. I will go for an hour.',
     },
   ],
