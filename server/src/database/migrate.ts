@@ -1,0 +1,14 @@
+// Applies pending migrations. Kysely holds an advisory lock meanwhile, so servers may start together.
+import { Migrator } from 'kysely';
+
+import type { Database } from './connect';
+import * as tables from './migrations/0001-tables';
+import * as hotPaths from './migrations/0002-hot-paths';
+
+const migrations = { '0001-tables': tables, '0002-hot-paths': hotPaths };
+
+export async function migrate({ query }: Database) {
+  const migrator = new Migrator({ db: query, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

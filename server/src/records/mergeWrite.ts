@@ -1,0 +1,65 @@
+// Any write that is more than a plain edit: core decides, and all that follows is stored in one transaction.
+import { ruleOf, type Kind } from '@middlewater/core/records/kinds';
+import { merge } from '@middlewater/core/records/merge';
+import type { Revision, ServerRecord, Write, WriteAnswer } from '@middlewater/core/records/wire';
+
+import { ownerOf } from '../account/accounts';
+import { admitAndLock } from '../account/admit';
+import type { Context } from '../context';
+import { accountRecords, type AccountRecords } from './accountRecords';
+import { premiumOf } from '../premium/status';
+import { queueTicket } from '../support/ticketMail';
+
+async function keepLoser(records: AccountRecords, kind: Kind, key: string, loser: Revision) {
+  const { mutationId, updatedAt, data } = loser;
+  // After a restore a phone may have sent this version, or its deletion, already.
+  if (!(await records.find('replaced-versions', mutationId))) {
+    const version = { kind, key, updatedAt, data };
+    await records.store('replaced-versions', mutationId, { mutationId, updatedAt, data: version });
+  }
+  return { mutationId, updatedAt, data };
+}
+
+/** Deletes the Replaced versions that the person had seen, and no others. */
+async function deleteHistory(
+  records: AccountRecords,
+  kind: Kind,
+  key: string,
+  deletion: Write,
+  stands: boolean,
+) {
+  const { mutationId, updatedAt, supersedes, baseVersion } = deletion;
+  const wasSeen = (replaced: ServerRecord) =>
+    supersedes ? supersedes.includes(replaced.key) : stands && replaced.version < baseVersion;
+
+  for (const replaced of await records.list('replaced-versions')) {
+    if (replaced.data?.kind === kind && replaced.data.key === key && wasSeen(replaced)) {
+      await records.store('replaced-versions', replaced.key, { mutationId, updatedAt, data: null });
+    }
+  }
+}
+
+export function mergeWrite(context: Context, accountId: string, kind: Kind, key: string, sent: Write) {
+  return admitAndLock(context, accountId, async (transaction, account): Promise<WriteAnswer> => {
+    const records = accountRecords(transaction, ownerOf(context, account));
+    const stored = await records.find(kind, key);
+    const isNew = await records.remember(kind, key, sent.mutationId);
+    if (stored && !isNew) return { record: stored, replaced: null };
+
+    let write = sent;
+    if (kind === 'tickets' && sent.data) {
+      const priority = stored?.data?.priority ?? premiumOf(account, context.clock.now()).premium;
+      write = { ...sent, data: { ...sent.data, priority } };
+      await queueTicket(transaction, accountId, key);
+    }
+
+    const { writeStands, loser } = merge(kind, stored, write);
+    if (write.data === null && ruleOf(kind).keepsLoser) {
+      await deleteHistory(records, kind, key, write, writeStands);
+    }
+    // The loser goes first, so that a phone which has pulled the winner has its history too.
+    const replaced = loser && (await keepLoser(records, kind, key, loser));
+    const record = stored && !writeStands ? stored : await records.store(kind, key, write);
+    return { record, replaced };
+  });
+}

@@ -1,0 +1,56 @@
+// Nearly every write creates a record or edits its current version. Those take one round trip.
+import { ruleOf, type Kind } from '@middlewater/core/records/kinds';
+import type { ServerRecord, Write } from '@middlewater/core/records/wire';
+import { LruMap } from 'toad-cache';
+
+import { ownerOf, type Owner } from '../account/accounts';
+import { admit } from '../account/admit';
+import type { Context } from '../context';
+import { minute } from '../time';
+import { sealData } from './sealing';
+
+function touchesOnlyItself(kind: Kind, { data }: Write) {
+  const { winner, keepsLoser } = ruleOf(kind);
+  return kind !== 'tickets' && winner !== 'stored' && !(keepsLoser && data === null);
+}
+
+/** The function that this returns gives undefined, having changed nothing, when the write needs a merge. */
+export function plainEditor(context: Context) {
+  // An account's key never changes, and the write itself finds out if the account has gone.
+  const owners = new LruMap<Owner>(50_000, 10 * minute);
+
+  async function loadOwner(accountId: string) {
+    const owner = ownerOf(context, await admit(context, accountId, 0));
+    owners.set(accountId, owner);
+    return owner;
+  }
+
+  return async (
+    accountId: string,
+    kind: Kind,
+    key: string,
+    write: Write,
+  ): Promise<ServerRecord | undefined> => {
+    if (!touchesOnlyItself(kind, write)) return undefined;
+    const owner = owners.get(accountId) ?? (await loadOwner(accountId));
+    const { baseVersion, mutationId, updatedAt, supersedes, data } = write;
+    const { rows } = await context.db.pool.query<{ version: number | null }>({
+      name: 'write_if_current',
+      text: 'select write_if_current($1, $2, $3, $4, $5, $6, $7, $8, $9, $10) as version',
+      values: [
+        accountId,
+        context.clock.now(),
+        context.rateLimits.requestsPerMinute,
+        baseVersion,
+        kind,
+        key,
+        mutationId,
+        updatedAt,
+        supersedes,
+        sealData(owner, kind, key, data),
+      ],
+    });
+    const version = rows[0]?.version;
+    return version ? { kind, key, version, mutationId, updatedAt, supersedes, data } : undefined;
+  };
+}
