@@ -1,9 +1,11 @@
 // A request that did not succeed. Its message is fit to show.
 import type { ErrorCode } from '@middlewater/core/account';
 
+import { ExplainedError } from '@/services/problems';
+
 export type ApiErrorCode = ErrorCode | 'offline';
 
-export class ApiError extends Error {
+export class ApiError extends ExplainedError {
   override name = 'ApiError';
   readonly code: ApiErrorCode;
 

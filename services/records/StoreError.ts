@@ -1,4 +1,6 @@
 // Something that the phone could not keep or read. Its message is fit to show.
+import { ExplainedError } from '@/services/problems';
+
 const messages = {
   invalid: 'That couldn’t be saved as it is.',
   unwritable: 'That couldn’t be saved. Your phone may be out of space. Free some up, then try again.',
@@ -7,7 +9,7 @@ const messages = {
   closed: 'That couldn’t be saved, because your account is no longer open on this phone.',
 };
 
-export class StoreError extends Error {
+export class StoreError extends ExplainedError {
   override name = 'StoreError';
   readonly code: keyof typeof messages;
   /** The field at fault, for 'invalid'. */
