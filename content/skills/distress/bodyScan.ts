@@ -47,8 +47,8 @@ export const bodyScan: SkillText = {
     },
     {
       kind: 'timed',
-      title: 'Back and ribs',
-      text: 'Feel your back against what is behind it. Then notice your ribs moving as you breathe. There is nothing to fix.',
+      title: 'Back and breath',
+      text: 'Feel your back against what is behind it. Then notice the small movements that breathing makes. There is nothing to fix.',
       seconds: 60,
     },
     {

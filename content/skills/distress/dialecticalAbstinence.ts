@@ -68,7 +68,7 @@ export const dialecticalAbstinence: SkillText = {
     {
       kind: 'read',
       title: 'Know the emergency signs',
-      text: "Alcohol and drugs are riskier after a break. If opioids are involved, ask a pharmacist for naloxone. If someone won't wake, is breathing very slowly or has a seizure, call your emergency number.",
+      text: "Alcohol and drugs are riskier after a break. For opioids, ask a pharmacist about naloxone, which can reverse an overdose. If someone won't wake, is breathing very slowly or has a seizure, call your emergency number.",
     },
     {
       kind: 'write',

@@ -7,7 +7,7 @@ export const improveTheMoment: SkillText = {
   icon: 'partly-sunny-outline',
   summary: 'Seven small things that may make a painful stretch of time a little easier to bear.',
   whenToUse:
-    'When there is nothing to do about something but get through it, such as a long night or a wait for news. If you are in danger or thinking of ending your life, tap "I\'m struggling" first.',
+    'When you have to get through something that you can\'t fix, such as a long night or a wait for news. If you are in danger or thinking of ending your life, tap "I\'m struggling" first.',
   example:
     'Ana is waiting in a hospital corridor. She pictures her gran\'s kitchen, loosens her jaw and tells herself, "I only have to do this minute." Then she does the next one.',
   keywords: [
@@ -33,7 +33,7 @@ export const improveTheMoment: SkillText = {
     {
       kind: 'timed',
       title: 'Imagery',
-      text: 'Picture a place where you could rest, real or made up. Notice its light and its sounds. Your eyes can stay open.',
+      text: 'Picture a place that you like, real or made up. Notice its light and its sounds. Your eyes can stay open.',
       seconds: 40,
     },
     {

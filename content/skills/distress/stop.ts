@@ -38,7 +38,7 @@ export const stop: SkillText = {
     {
       kind: 'timed',
       title: 'Stop',
-      text: 'Hold still. The urge can be here without you acting on it. If you are in danger or thinking of ending your life, get somewhere safe and tap "I\'m struggling".',
+      text: 'Hold still. The urge can be here without you acting on it. If you are in danger, get to safety first. If you are thinking of ending your life, tap "I\'m struggling" now.',
       seconds: 10,
     },
     {

@@ -7,7 +7,7 @@ export const tipIntenseExercise: SkillText = {
   icon: 'bicycle-outline',
   summary: 'A short burst of hard movement can give the energy of anger or fear somewhere to go.',
   whenToUse:
-    'When you are pacing, shaking or too wound up to sit still, and your body is well enough to move. This is the I in TIP, a set of skills that calm a feeling through the body.',
+    'When you are pacing, shaking or too wound up to sit still, and your body is well enough to move. This is the I in TIP, a set of skills that work on a feeling through the body.',
   example:
     'Mia leaves a meeting so angry that she wants to quit on the spot. She walks round the block as fast as she can for ten minutes. She comes back still cross, and no longer about to resign.',
   keywords: [
