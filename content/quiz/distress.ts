@@ -7,7 +7,7 @@ export const distressQuestions: QuizQuestion[] = [
     module: 'distress',
     skillId: 'stop',
     scenario:
-      "Leila's sister posts a dig about her in the family chat. Leila's face is burning and her thumbs are already typing. Using STOP, what comes first?",
+      "Leila's sister posts an unkind remark about her in the family chat. Leila's face is burning and her thumbs are already typing. Using STOP, what comes first?",
     options: [
       'Deciding what outcome she wants',
       'Rereading the reply and softening its tone',
@@ -16,7 +16,7 @@ export const distressQuestions: QuizQuestion[] = [
     ],
     correctIndex: 2,
     explanation:
-      'STOP begins with freezing, so that the urge does not become an action. Weighing up meanings and goals comes later, after a step back. A reply edited in the heat tends to keep its sting.',
+      'STOP begins with holding still, so that the urge does not become an action. Weighing up meanings and goals comes later, after a step back. A reply edited in the heat tends to keep its sting.',
   },
   {
     id: 'teenager-home-late',
@@ -71,7 +71,7 @@ export const distressQuestions: QuizQuestion[] = [
     module: 'distress',
     skillId: 'radical-acceptance',
     scenario:
-      'A friend tells Jo that her partner threatens her, and that she is "trying to radically accept it". What could Jo say that is true to the skill?',
+      'Jo\'s friend is being threatened by a partner, and says that she is "trying to radically accept it". What could Jo say that is true to the skill?',
     options: [
       '"It means letting go of the wish for things at home to change."',
       '"It starts with understanding the pain that lies behind those threats."',
@@ -87,9 +87,9 @@ export const distressQuestions: QuizQuestion[] = [
     module: 'distress',
     skillId: 'tip-temperature',
     scenario:
-      'After a row on the phone, Sam is so worked up that he cannot follow a sentence. He is in good health and takes no medicines. What is most likely to bring the intensity down quickly?',
+      'After an argument on the phone, Sam is so worked up that he cannot follow a sentence. He is sober, in good health and on no medicines. What is most likely to bring the intensity down quickly?',
     options: [
-      'Going over the row aloud to get it out of his system',
+      'Going over it all aloud to get it out of his system',
       'Writing down the evidence for and against his view',
       'Holding a cold, wet cloth over his eyes and cheeks',
       "Ringing back to clear the air while it's fresh",
@@ -128,7 +128,7 @@ export const distressQuestions: QuizQuestion[] = [
     ],
     correctIndex: 3,
     explanation:
-      "A short, brisk burst uses up the body's readiness for action, within what it can safely do. Exhaustion is not the aim, and acting out the anger on a cushion tends to rehearse it.",
+      "A short, brisk burst can use up the body's readiness for action, within what it can safely do. Exhaustion is not the aim, and acting out the anger on a cushion tends to rehearse it. Anyone with a heart problem, an eating disorder or a compulsion to exercise should choose another skill.",
   },
   {
     id: 'outside-the-interview-room',
@@ -176,7 +176,7 @@ export const distressQuestions: QuizQuestion[] = [
     ],
     correctIndex: 3,
     explanation:
-      'The skill pairs release with the out-breath, often with a silent word such as "relax", until the body links them. The tensing is brief and firm, never painful, and any sore or injured area is left out.',
+      'The skill pairs release with the out-breath, often with a silent word such as "relax", until the body links them. The tensing is brief and never painful, and any sore or injured area is left out.',
   },
   {
     id: 'urge-to-text-an-ex',
@@ -231,7 +231,7 @@ export const distressQuestions: QuizQuestion[] = [
     module: 'distress',
     skillId: 'accepts',
     scenario:
-      'Box sets got Ravi through the evening when a letter about rent arrears arrived. Three weeks on, he is calmer, and still puts one on whenever he remembers it. What does he need now?',
+      'Watching TV got Ravi through the evening when a letter about unpaid rent arrived. Three weeks on, he is calmer, but still switches it on whenever he remembers the letter. What does he need now?',
     options: [
       'To put the letter on an imaginary shelf for now',
       'To take a first step on the debt, such as ringing for advice',
@@ -240,7 +240,7 @@ export const distressQuestions: QuizQuestion[] = [
     ],
     correctIndex: 1,
     explanation:
-      'ACCEPTS is for getting through a peak, after which you come back to the problem. Once the peak has passed, more distracting or soothing becomes avoidance, and the arrears go on growing.',
+      'ACCEPTS is for getting through a peak, after which you come back to the problem. Once the peak has passed, more distracting or soothing becomes avoidance, and the debt goes on growing.',
   },
   {
     id: 'playlist-after-a-break-up',
@@ -263,7 +263,7 @@ export const distressQuestions: QuizQuestion[] = [
     module: 'distress',
     skillId: 'self-soothe',
     scenario:
-      'On his first night in student halls, Jun is homesick and raw. Which of these is self-soothing, as DBT uses the term?',
+      'On his first night away at university, Jun is homesick and raw. Which of these is self-soothing, as DBT uses the term?',
     options: [
       'Planning which societies he might like to join',
       'Wrapping up in a soft blanket with jasmine tea',
@@ -279,7 +279,7 @@ export const distressQuestions: QuizQuestion[] = [
     module: 'distress',
     skillId: 'self-soothe',
     scenario:
-      "Alison snapped at her father, whom she cares for, and has apologised. Still shaky, she thinks of clean pyjamas and her favourite music, then feels that she hasn't earned them. What would DBT suggest?",
+      "Alison looks after her father. She snapped at him, and has apologised. Still shaky, she thinks of clean pyjamas and her favourite music, then feels that she hasn't earned them. What would DBT suggest?",
     options: [
       'Wait until the guilt has eased a little',
       'Save them as a reward for a better day',
@@ -295,7 +295,7 @@ export const distressQuestions: QuizQuestion[] = [
     module: 'distress',
     skillId: 'improve-the-moment',
     scenario:
-      'Halfway through packing for a move that she did not choose, Sinead is close to breaking down. She remembers that IMPROVE includes a brief holiday. Which version fits?',
+      'Halfway through packing for a move that she did not choose, Sinead is close to breaking down. She remembers that the V in IMPROVE stands for Vacation. Which version fits?',
     options: [
       'Twenty minutes in the park, then back to the boxes',
       'Leaving it for a few days and staying with a friend',
@@ -347,7 +347,7 @@ export const distressQuestions: QuizQuestion[] = [
     options: [
       '"Who is really to blame for the state that I\'m in?"',
       '"How can I take my mind off this until the mood passes?"',
-      '"What am I afraid will happen if I go along with it?"',
+      '"What am I afraid will happen if I give them a real try?"',
       '"Why do I have to be so stubborn about everything?"',
     ],
     correctIndex: 2,
@@ -364,7 +364,7 @@ export const distressQuestions: QuizQuestion[] = [
       "Puts on a cheerful look so that no one sees she's cross",
       "Catches the cashier's eye and smiles warmly",
       'Thinks of something funny until a real smile comes',
-      'Loosens her face and lifts her lips very slightly',
+      'Relaxes her face and turns her mouth up a touch',
     ],
     correctIndex: 3,
     explanation:
@@ -379,7 +379,7 @@ export const distressQuestions: QuizQuestion[] = [
     options: [
       'Fold them together calmly to keep them still',
       'Rest them on his lap, palms up, fingers loose',
-      'Squeeze them tighter and let the anger run out',
+      'Shake them hard and let the anger run out',
       'Offer a handshake to those who won the vote',
     ],
     correctIndex: 1,
@@ -444,7 +444,7 @@ export const distressQuestions: QuizQuestion[] = [
       'Looks at the odds, without betting, to take the edge off',
       'Notices it and holds it back with willpower',
       'Reasons with himself about what it would cost',
-      'Follows how the pull feels in his body until it ebbs away',
+      'Follows how the pull feels in his body as it rises and falls',
     ],
     correctIndex: 3,
     explanation:
@@ -599,7 +599,7 @@ export const distressQuestions: QuizQuestion[] = [
     module: 'distress',
     skillId: 'adaptive-denial',
     scenario:
-      'Driving home, Imran badly wants the vape that he gave up last month. "Not ever again" feels unbearable. How might he use adaptive denial?',
+      'Driving home, Imran badly wants the vape that he gave up last month. "Never again" feels unbearable. How might he use adaptive denial?',
     options: [
       'Tell himself that a single puff would hardly count',
       'Tell himself that he was not really hooked at all',

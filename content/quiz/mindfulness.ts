@@ -80,7 +80,7 @@ export const mindfulnessQuestions: QuizQuestion[] = [
     ],
     correctIndex: 3,
     explanation:
-      'Observing lets each thought arrive and leave without chasing it or pushing it out. A blank mind is not the goal, and planning the call means climbing aboard the thought.',
+      'Observing lets each thought arrive and leave without chasing it or pushing it out. A blank mind is not the goal, and planning the call would be following the thought instead of watching it.',
   },
   {
     id: 'last-evening-of-the-holiday',
@@ -123,7 +123,7 @@ export const mindfulnessQuestions: QuizQuestion[] = [
     options: [
       '"They probably just forgot to add me to the chat."',
       '"I feel that nobody there really likes me."',
-      '"I\'m having the thought that I\'m unwanted."',
+      '"I\'m having the thought that no one likes me."',
       '"Plenty of people care about me, even so."',
     ],
     correctIndex: 2,
@@ -156,7 +156,7 @@ export const mindfulnessQuestions: QuizQuestion[] = [
       'Keeping a kind, curious eye on her self-consciousness',
       'Giving herself over to the music, even if she gets it wrong',
       'Silently naming each movement as she makes it',
-      'Watching a round first and learning the steps properly',
+      'Watching one song first and learning the steps properly',
     ],
     correctIndex: 1,
     explanation:
@@ -311,7 +311,7 @@ export const mindfulnessQuestions: QuizQuestion[] = [
     module: 'mindfulness',
     skillId: 'three-states-of-mind',
     scenario:
-      'Stung by a curt email, Jonah starts typing his resignation at midnight. His rent, and the three good years he has had there, do not cross his mind. Which state is he in?',
+      'Stung by a curt email, Jonah starts typing his resignation at midnight. His rent, and his three good years in the job, do not cross his mind. Which state is he in?',
     options: [
       'Wise Mind, because he feels so certain',
       'Wise Mind, because he has self-respect',
@@ -375,7 +375,7 @@ export const mindfulnessQuestions: QuizQuestion[] = [
     module: 'mindfulness',
     skillId: 'ask-wise-mind',
     scenario:
-      'Fraser asks his Wise Mind whether he can afford a friend\'s stag weekend abroad. A quiet, steady "no" comes, and it matches his bank balance. He is disappointed. What does he make of it?',
+      'Fraser asks his Wise Mind whether he can afford a weekend abroad with friends. A quiet, steady "no" comes, and it matches his bank balance. He is disappointed. What does he make of it?',
     options: [
       "It is only logic, as it's about money",
       'It may be fear, since wisdom brings relief',
@@ -432,7 +432,7 @@ export const mindfulnessQuestions: QuizQuestion[] = [
     ],
     correctIndex: 0,
     explanation:
-      'Grounding uses the senses to reconnect you with where you are right now. An imagined beach can soothe at other times, but it may carry someone who already feels far away further off.',
+      'Grounding uses the senses to reconnect you with where you are right now. An imagined beach can soothe at other times, but Zofia already feels far away, and it may take her further.',
   },
   {
     id: 'still-nervous-before-the-test',
@@ -503,7 +503,7 @@ export const mindfulnessQuestions: QuizQuestion[] = [
     module: 'mindfulness',
     skillId: 'loving-kindness',
     scenario:
-      'Aiden tries saying "May I be happy" to himself. The words feel false and stir up self-criticism. What is a good way to continue with loving-kindness?',
+      'Aiden tries saying "May I be happy" to himself. The words feel false and stir up self-criticism. What is a good way to continue with loving kindness?',
     options: [
       'Start with his dog, who is easy to wish well',
       'Begin with the person he finds hardest to forgive',
@@ -512,14 +512,14 @@ export const mindfulnessQuestions: QuizQuestion[] = [
     ],
     correctIndex: 0,
     explanation:
-      'Loving-kindness grows most easily from someone you already care for, and you can come round to yourself later. The wishes need not be earned, and forcing them tends to make the critic louder.',
+      'Loving kindness grows most easily from someone you already care for, and you can come round to yourself later. The wishes need not be earned, and forcing them tends to make the critic louder.',
   },
   {
     id: 'goodwill-for-a-prickly-neighbour',
     module: 'mindfulness',
     skillId: 'loving-kindness',
     scenario:
-      'After weeks of loving-kindness practice, Grace tries including a neighbour who is often rude about parking. What is she taking on by doing so?',
+      'After weeks of practising loving kindness, Grace tries including a neighbour who is often rude about parking. What is she taking on by doing so?',
     options: [
       'Wishing him well, whatever she thinks of his manners',
       'Letting the parking matter drop from now on',
@@ -528,7 +528,7 @@ export const mindfulnessQuestions: QuizQuestion[] = [
     ],
     correctIndex: 0,
     explanation:
-      'Loving-kindness is the practice of offering goodwill. It does not require forgiving, liking or giving way, so Grace can wish him peace and still speak up about the parking.',
+      'Loving kindness is the practice of offering goodwill. It does not require forgiving, liking or giving way, so Grace can wish him peace and still speak up about the parking.',
   },
   {
     id: 'day-off-with-targets',
@@ -567,7 +567,7 @@ export const mindfulnessQuestions: QuizQuestion[] = [
     module: 'mindfulness',
     skillId: 'everyday-middle-path',
     scenario:
-      'Tariq revises for twelve hours a day until he is worn out, then does nothing for a week, then starts again in a panic. What would the middle path be?',
+      'Tariq studies for twelve hours a day until he is worn out, then does nothing for a week, then starts again in a panic. What would the middle path be?',
     options: [
       'Accepting that bursts are simply how he works',
       'The same long days, with better rewards to keep him going',
@@ -576,7 +576,7 @@ export const mindfulnessQuestions: QuizQuestion[] = [
     ],
     correctIndex: 3,
     explanation:
-      'The middle path keeps what is true at both ends: the exam matters, and so does rest. Going by mood alone is not balance, because it just moves Tariq to the other extreme.',
+      'The middle path keeps what is true at both ends: the exam matters, and so does rest. Studying only when he feels like it would give Tariq his rest but leave the exam to chance.',
   },
   {
     id: 'accepting-and-changing-lateness',
