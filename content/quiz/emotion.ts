@@ -102,14 +102,14 @@ export const emotionQuestions: QuizQuestion[] = [
     ],
     correctIndex: 2,
     explanation:
-      'One job of an emotion is to communicate, and faces often speak louder than facts. Sadness does its other jobs in private, but it can only draw comfort when some of it shows. His friends may simply believe the bright face.',
+      'One job of an emotion is to communicate, and people tend to go by what they see. Sadness does its other jobs in private, but it can only draw comfort when some of it shows. His friends may simply believe the bright face.',
   },
   {
     id: 'relief-after-a-funeral',
     module: 'emotion',
     skillId: 'emotion-myths',
     scenario:
-      'After years of nursing her mother, Lindiwe feels relief at the funeral as well as sorrow. She thinks, "There\'s a right way to feel, and this isn\'t it." What would DBT say?',
+      'After years of nursing her mother, Lindiwe feels relief at the funeral as well as sorrow. She thinks, "A good daughter would feel only grief." What would DBT say?',
     options: [
       'One event may bring several feelings, all of them real',
       'The relief is probably covering up her deeper grief',
@@ -118,7 +118,7 @@ export const emotionQuestions: QuizQuestion[] = [
     ],
     correctIndex: 0,
     explanation:
-      'That there is one correct feeling for each occasion is a common myth. Relief that a hard time is over can sit beside love and loss. It does not have to be explained away as a disguise for something else.',
+      'Many of us believe that a loss should bring sorrow and nothing else, but that is a myth. Relief that a hard time is over can sit beside love and loss. It does not have to be explained away as a disguise for something else.',
   },
   {
     id: 'no-wave-in-the-street',
@@ -134,7 +134,7 @@ export const emotionQuestions: QuizQuestion[] = [
     ],
     correctIndex: 2,
     explanation:
-      "The prompting event is only what a camera would have caught. That she chose to ignore him is Pavel's interpretation, the next link in the chain, and often the easiest one to change.",
+      "The prompting event is what set the feeling off, told as bare fact. That she chose to ignore him is Pavel's interpretation, the next link in the chain, and often the easiest one to change.",
   },
   {
     id: 'tears-over-a-dropped-mug',
@@ -237,11 +237,11 @@ export const emotionQuestions: QuizQuestion[] = [
       'Waiting to feel glad before she tries it again',
       'Telling her cousin honestly how unfair it all feels',
       'Hiding the envy better, so that no one can see it',
-      'Softening her posture as well as her thoughts about it',
+      'Bringing her posture and her thoughts into line too',
     ],
     correctIndex: 3,
     explanation:
-      'Opposite action works when it is done all the way, with face, body and thoughts as well as deeds. Salma might unfold her arms and count what is good in her own life. Masking a feeling while feeding it inside changes little.',
+      'Opposite action is most likely to help when it is done all the way, with face, body and thoughts as well as deeds. Salma might unfold her arms and count what is good in her own life. Masking a feeling while feeding it inside changes little.',
   },
   {
     id: 'phone-calls-put-off',
@@ -257,7 +257,7 @@ export const emotionQuestions: QuizQuestion[] = [
     ],
     correctIndex: 0,
     explanation:
-      'Fear that does not fit the facts eases when you approach the thing again and again and find that you can cope. Confidence tends to follow the calls, so waiting for it keeps the fear in place. Once is seldom enough.',
+      'Fear that does not fit the facts tends to ease when you approach the thing again and again and find that you can cope. Confidence usually follows the calls, so waiting for it keeps the fear in place. Once is seldom enough.',
   },
   {
     id: 'dad-asks-again',
@@ -280,7 +280,7 @@ export const emotionQuestions: QuizQuestion[] = [
     module: 'emotion',
     skillId: 'opposite-action-anger',
     scenario:
-      "A volunteer referee makes an honest mistake at her son's match, and Steph is ready to march over. She is too angry to be kind just yet. Which opposite action is within reach?",
+      "Steph is watching her son's match when the volunteer referee makes an honest mistake. She is ready to march over, and too angry to be kind just yet. Which opposite action is within reach?",
     options: [
       'Going over the mistake with the other parents',
       'Staying put and giving him a long, silent stare',
@@ -296,7 +296,7 @@ export const emotionQuestions: QuizQuestion[] = [
     module: 'emotion',
     skillId: 'opposite-action-sadness',
     scenario:
-      'Weeks after missing out on a university place, Noor is still spending her weekends in bed and turning down friends. It is making her lower. What would opposite action be?',
+      'Weeks after missing out on a university place, Noor is still spending her weekends in bed and turning down friends. Her mood keeps sinking. What would opposite action be?',
     options: [
       'Getting up to see someone for a walk, though she feels flat',
       'Telling her friends cheerfully that she is over it now',
@@ -330,14 +330,14 @@ export const emotionQuestions: QuizQuestion[] = [
     scenario:
       "Gemma is ashamed of her dyslexia and hides it from her book group, who have been warm about other members' struggles. What would opposite action look like?",
     options: [
-      'Telling them, with an apology for being slow',
+      'Telling them, with an apology for being a bother',
       'Forgiving herself for it in private',
       "Working harder so that it doesn't show",
       'Mentioning it plainly, with her head up',
     ],
     correctIndex: 3,
     explanation:
-      'When people are unlikely to reject you, shame eases by coming out of hiding and finding that you still belong. An apology would tell Gemma, and the group, that she had done something wrong.',
+      'When people are unlikely to reject you, shame can ease as you come out of hiding and find that you still belong. An apology would tell Gemma, and the group, that she had done something wrong.',
   },
   {
     id: 'unsafe-to-tell-the-boss',
@@ -449,18 +449,18 @@ export const emotionQuestions: QuizQuestion[] = [
     ],
     correctIndex: 3,
     explanation:
-      'Mastery grows from things that are hard but possible, with the bar raised a little each time. Something too easy brings no sense of achievement, and something far too hard is likely to confirm the helplessness.',
+      'Mastery tends to grow from a task just beyond what you can already do. Something too easy brings no sense of achievement, and something far too hard is likely to confirm the helplessness.',
   },
   {
     id: 'questions-at-the-family-dinner',
     module: 'emotion',
     skillId: 'cope-ahead',
     scenario:
-      "At the Diwali meal, Kavya's aunt is sure to ask why she is still single, and Kavya usually storms out. She has chosen what to say this time. How does she finish coping ahead?",
+      "At the Diwali meal, Kavya's uncle is sure to ask why she has not found a job yet, and Kavya usually storms out. She has chosen what to say this time. What is the next step in coping ahead?",
     options: [
       'Imagine herself giving that reply while she still feels stung',
       "Imagine an evening when the subject doesn't come up",
-      'Think through every other remark her aunt might make',
+      'Think through every other remark her uncle might make',
       'Write it down and put it out of her mind',
     ],
     correctIndex: 0,
@@ -536,10 +536,10 @@ export const emotionQuestions: QuizQuestion[] = [
     module: 'emotion',
     skillId: 'nightmare-rehearsal',
     scenario:
-      "Joel keeps having the same nightmare about being lost in a dark building. With his therapist's support, he tries nightmare rehearsal. What does he practise while awake?",
+      "Joel keeps having the same nightmare about being chased through a maze. With his therapist's support, he tries nightmare rehearsal. What does he practise while awake?",
     options: [
-      'A changed version, in which he finds a door to a garden',
-      'Working out what the dark building might stand for',
+      'A changed version, in which the path leads out to a picnic',
+      'Working out what the chase and the maze might stand for',
       'Pushing the dream out of his mind as bedtime draws near',
       'The dream exactly as it is, until he knows every detail',
     ],
@@ -593,6 +593,6 @@ export const emotionQuestions: QuizQuestion[] = [
     ],
     correctIndex: 3,
     explanation:
-      'When skills are not working, it is worth asking what the emotion achieves. An anger that gets the washing-up done will be hard to give up until Val has another way to get help. That is how learning works, not a lack of will.',
+      'When skills are not working, it is worth asking what the emotion achieves. Anger that gets the chores done will be hard to give up until Val has another way to get help. Habits form like this even when we badly want to change.',
   },
 ];

@@ -55,7 +55,7 @@ export const interpersonalQuestions: QuizQuestion[] = [
     module: 'interpersonal',
     skillId: 'dear-man',
     scenario:
-      "Kofi has asked his landlord, clearly and more than once, to replace a worn carpet. The landlord says that he really can't afford the whole flat this month. What would Negotiate sound like?",
+      "Kofi has asked his landlord, clearly and more than once, to replace the worn carpets. The landlord says that he really can't afford to do the whole flat this month. What would Negotiate sound like?",
     options: [
       '"What could you manage? The hall now, perhaps?"',
       '"I understand. Please forget that I mentioned it."',
@@ -96,7 +96,7 @@ export const interpersonalQuestions: QuizQuestion[] = [
     ],
     correctIndex: 3,
     explanation:
-      "GIVE leaves out attacks, threats and judgements, and shows that you see the other person's side. A threat or a guilt trip is still one when it is said in a soft voice.",
+      "GIVE leaves out attacks, threats and judgements, and shows that you see the other person's side. A soft voice does not make a threat or a guilt trip gentle.",
   },
   {
     id: 'excuse-for-missing-the-trip',
@@ -187,7 +187,7 @@ export const interpersonalQuestions: QuizQuestion[] = [
     options: [
       'Tentatively, to keep the agent on her side',
       'By mentioning how cold the flat has been',
-      'Plainly, and keep at it if she is put off',
+      'Firmly, and again if she is put off',
       'Clearly, once, and then accept the answer',
     ],
     correctIndex: 2,
@@ -263,7 +263,7 @@ export const interpersonalQuestions: QuizQuestion[] = [
     module: 'interpersonal',
     skillId: 'what-gets-in-the-way',
     scenario:
-      'Malik asks for a rise calmly, with good evidence, at a good time. His manager agrees that he deserves it, but all pay is frozen by head office. What best explains the no?',
+      'Malik asks for a pay rise calmly, with good evidence, at a good time. His manager agrees that he deserves it, but all pay is frozen by head office. What best explains the no?',
     options: [
       'He gave up before repeating himself enough',
       'The situation was stronger than any skill',
@@ -279,7 +279,7 @@ export const interpersonalQuestions: QuizQuestion[] = [
     module: 'interpersonal',
     skillId: 'validating-others',
     scenario:
-      'Erica\'s friend has failed his driving test for the third time and says, "I\'m gutted." Which reply is validating?',
+      'Erica\'s friend has failed his driving test for the third time and says, "I\'m so disappointed." Which reply is validating?',
     options: [
       '"Of course you are, after all that work."',
       '"Would a different instructor help?"',
@@ -348,7 +348,7 @@ export const interpersonalQuestions: QuizQuestion[] = [
       '"If I feel under threat, they must be threatening."',
       '"That was years ago, and I can rise above it now."',
       '"Given my past, this makes sense, though I\'m safe here."',
-      '"I\'m just damaged, and I need to accept that."',
+      '"I\'m too jumpy, and I need to toughen up a bit."',
     ],
     correctIndex: 2,
     explanation:
@@ -443,7 +443,7 @@ export const interpersonalQuestions: QuizQuestion[] = [
     options: [
       'His hardest times, to build closeness quickly',
       'About as much as the other person does',
-      'Next to nothing, and stick to asking questions',
+      'Next to nothing, while asking lots of questions',
       'Whatever makes the two of them seem alike',
     ],
     correctIndex: 1,
@@ -489,7 +489,7 @@ export const interpersonalQuestions: QuizQuestion[] = [
     scenario:
       'Kieran passed on something that a friend had told him in confidence, and she has found out. Which apology is the best start to a repair?',
     options: [
-      '"I\'m sorry I broke your trust. What would help?"',
+      '"I\'m sorry I told your secret. What would help?"',
       '"I\'m sorry. I only did it because I was worried for you."',
       '"I\'m truly sorry if you felt hurt by what was said."',
       '"I\'m an awful friend, and I can\'t forgive myself."',
@@ -560,7 +560,7 @@ export const interpersonalQuestions: QuizQuestion[] = [
     ],
     correctIndex: 3,
     explanation:
-      'Endings are best decided in Wise Mind, and a valued relationship is usually worth some problem solving first. The courage of a row is often just anger. If he still wants to end it later, he can say so clearly.',
+      'Endings are best decided in Wise Mind, and a valued relationship is usually worth some problem solving first. What feels like courage in a row is often anger. If he still wants to end it later, he can say so clearly.',
   },
   {
     id: 'afraid-to-say-its-over',
@@ -576,7 +576,7 @@ export const interpersonalQuestions: QuizQuestion[] = [
     ],
     correctIndex: 3,
     explanation:
-      'Where someone may hurt you, safety comes before any conversation skill, because leaving can be the riskiest time. Carmen does not owe him a talk or a warning. Specialist services can help her plan, and emergency services are there if she is in danger now.',
+      'Where someone may hurt you, safety comes before any conversation skill, because leaving can be the riskiest time. A talk or a warning could put Carmen in more danger, and she owes him neither. Specialist services can help her plan, and emergency services are there if she is in danger now.',
   },
   {
     id: 'teenager-finally-washes-up',
