@@ -25,8 +25,9 @@ export function merge(
   if (!stored) return { writeStands: true, loser: null };
   // Such a record never changes, but it can be deleted, and then it stays deleted.
   if (winner === 'stored') return { writeStands: write.data === null && stored.data !== null, loser: null };
-  if (write.baseVersion === stored.version || supersedes(write, stored))
-    return { writeStands: true, loser: null };
+  // An account that is made again after a restore counts from 1, so a version number can match by chance.
+  const isPlainEdit = write.supersedes ? supersedes(write, stored) : write.baseVersion === stored.version;
+  if (isPlainEdit) return { writeStands: true, loser: null };
   if (supersedes(stored, write)) return { writeStands: false, loser: null };
 
   const writeStands = isLater(write, stored) === (winner === 'later');

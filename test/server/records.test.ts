@@ -93,6 +93,12 @@ describe('a conflict', () => {
     expect(await history()).toEqual(['earlier']);
   });
 
+  test('is seen from the lineage, even where the base matches by chance', async () => {
+    await save(card('unseen', { updatedAt: at(1) }));
+    await save(card('from a lost account', { baseVersion: 1, updatedAt: at(2), supersedes: [randomUUID()] }));
+    expect(await history()).toEqual(['unseen']);
+  });
+
   test('over a quiz goes to the earlier attempt, and keeps no loser', async () => {
     const attempt = (score, updatedAt) =>
       writeOf(
@@ -142,7 +148,7 @@ describe('a deletion', () => {
   }
 
   test.each([
-    ['stands', { baseVersion: 1 }, null],
+    ['stands', { updatedAt: at(6) }, null],
     ['loses', { updatedAt: at(2) }, { note: 'winner' }],
   ])('that %s takes exactly the Replaced versions that it lists', async (_, fields, data) => {
     const [seen] = await withHistory('seen', 'unseen');
@@ -176,6 +182,14 @@ describe('a deletion', () => {
     await save(card('unseen', { updatedAt: at(1) }));
     await save(writeOf(null, { baseVersion: 99, updatedAt: at(2) }));
     expect(await history()).toEqual(['unseen']);
+  });
+
+  test('keeps what it lists from arriving as history later', async () => {
+    await withHistory();
+    const late = card('deleted', { updatedAt: at(1) });
+    await save(writeOf(null, { updatedAt: at(2), supersedes: [late.mutationId] }));
+    await save(late);
+    expect(await history()).toEqual([]);
   });
 
   test('of a Replaced version is final', async () => {

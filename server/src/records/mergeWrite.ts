@@ -11,11 +11,16 @@ import { premiumOf } from '../premium/status';
 import { queueTicket } from '../support/ticketMail';
 
 async function keepLoser(records: AccountRecords, kind: Kind, key: string, loser: Revision) {
-  const { mutationId, updatedAt, data } = loser;
+  const { mutationId, updatedAt, data, supersedes } = loser;
   // After a restore a phone may have sent this version, or its deletion, already.
   if (!(await records.find('replaced-versions', mutationId))) {
     const version = { kind, key, updatedAt, data };
-    await records.store('replaced-versions', mutationId, { mutationId, updatedAt, data: version });
+    await records.store('replaced-versions', mutationId, {
+      mutationId,
+      updatedAt,
+      supersedes,
+      data: version,
+    });
   }
   return { mutationId, updatedAt, data };
 }
@@ -31,11 +36,16 @@ async function deleteHistory(
   const { mutationId, updatedAt, supersedes, baseVersion } = deletion;
   const wasSeen = (replaced: ServerRecord) =>
     supersedes ? supersedes.includes(replaced.key) : stands && replaced.version < baseVersion;
+  const bury = (id: string) => records.store('replaced-versions', id, { mutationId, updatedAt, data: null });
 
   for (const replaced of await records.list('replaced-versions')) {
     if (replaced.data?.kind === kind && replaced.data.key === key && wasSeen(replaced)) {
-      await records.store('replaced-versions', replaced.key, { mutationId, updatedAt, data: null });
+      await bury(replaced.key);
     }
+  }
+  // After a restore, a phone may send any of these revisions again. None may come back as history.
+  for (const id of supersedes ?? []) {
+    if (!(await records.find('replaced-versions', id))) await bury(id);
   }
 }
 

@@ -37,7 +37,8 @@ export async function up(db: Kysely<unknown>) {
           on conflict (account_id, kind, key) do update
           set (version, mutation_id, updated_at, supersedes, body) =
             (excluded.version, excluded.mutation_id, excluded.updated_at, excluded.supersedes, excluded.body)
-          where records.version = base_version;
+          where records.version = base_version
+            and (new_supersedes is null or records.mutation_id = any(new_supersedes));
           if found then
             return entered.last_version;
           end if;
