@@ -22,13 +22,13 @@ const timeoutMs = 20_000;
 const clockToleranceMs = 5_000;
 
 const offline = () =>
-  new ApiError('offline', 'We can’t reach Middlewater. Check your connection and try again.');
+  new ApiError('offline', "We can't reach Middlewater. Check your connection and try again.");
 
 function failure(status: number, body: unknown) {
   const { data } = apiError.safeParse(body);
   if (data && status >= 400) return new ApiError(data.code as ErrorCode, data.message);
   if (status < 500 || status === 511) return offline();
-  return new ApiError('unavailable', 'Middlewater isn’t answering just now. Please try again in a moment.');
+  return new ApiError('unavailable', "Middlewater isn't answering just now. Please try again in a moment.");
 }
 
 export const bearer = (accessToken: string) => ({ Authorization: `Bearer ${accessToken}` });

@@ -2,11 +2,11 @@
 import { ExplainedError } from '@/services/problems';
 
 const messages = {
-  invalid: 'That couldn’t be saved as it is.',
-  unwritable: 'That couldn’t be saved. Your phone may be out of space. Free some up, then try again.',
-  unreadable: 'What is stored on this phone couldn’t be read. Nothing has been changed.',
-  keychain: 'Your phone’s secure storage didn’t answer. Unlock your phone, then try again.',
-  closed: 'That couldn’t be saved, because your account is no longer open on this phone.',
+  invalid: "That couldn't be saved as it is.",
+  unwritable: "That couldn't be saved. Your phone may be out of space. Free some up, then try again.",
+  unreadable: "What is stored on this phone couldn't be read. Nothing has been changed.",
+  keychain: "Your phone's secure storage didn't answer. Unlock your phone, then try again.",
+  closed: "That couldn't be saved, because your account is no longer open on this phone.",
 };
 
 export class StoreError extends ExplainedError {

@@ -2,13 +2,12 @@
 import { checkRecord, ruleOf, type DataOf, type Kind } from '@middlewater/core/records/kinds';
 import type { Revision } from '@middlewater/core/records/wire';
 
-import { monthFor } from './address';
+import { historyKind, monthFor } from './address';
 import type { Layers } from './layers';
 import { ancestry, revise, type Base } from './revise';
 import { StoreError } from './StoreError';
 import type { Address } from './types';
 import { withUnknownFields } from './unknownFields';
-import { historyKind } from './view';
 
 export function validated<K extends Kind>(kind: K, key: string, data: unknown) {
   const checked = checkRecord(kind, key, data);
@@ -26,6 +25,16 @@ export function createEdits(layers: Layers, uuid: () => string, serverNow: () =>
     return { ...ancestry(layered({ kind, key })), history, ...(unread && { unread }) };
   }
 
+  /** A version that came after the editor opened is deleted only if the person has looked at it. */
+  function withHistory(kind: Kind, key: string, base: Base): Base {
+    const seenSince = view.replacedVersions(kind, key).flatMap(({ id, seen }) => (seen ? id : []));
+    const history = [...base.history, ...seenSince];
+    const earlierWordings = history.flatMap(
+      (id) => replica.get({ kind: historyKind, key: id })?.supersedes ?? [],
+    );
+    return { ...base, history, lineage: [...earlierWordings, ...base.lineage] };
+  }
+
   async function edit(kind: Kind, key: string, edited: unknown, base: Base) {
     const checked = validated(kind, key, edited);
     const isOfUnreadRecord = !view.current({ kind, key }) && (checked === null || base.lineage.length > 0);
@@ -35,11 +44,9 @@ export function createEdits(layers: Layers, uuid: () => string, serverNow: () =>
       const { schema, schemaByKey } = ruleOf(kind);
       const former = view.current({ kind, key })?.data;
       const data = withUnknownFields(schemaByKey?.[key] ?? schema, former, checked) as Revision['data'];
-      // A version that arrived after the editor opened is deleted only if the person has looked at it.
-      const seenSince = view.replacedVersions(kind, key).flatMap(({ id, seen }) => (seen ? id : []));
       const entry = revise(
         { kind, key, data, mutationId: uuid(), now: serverNow() },
-        { ...base, history: [...base.history, ...seenSince] },
+        data === null ? withHistory(kind, key, base) : base,
         layered({ kind, key }),
       );
       await change([{ kind, key, data }], () => outbox.put(entry));

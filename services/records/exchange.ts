@@ -1,8 +1,8 @@
 // The store's side of sync: what is waiting to go, and what to do with the server's answers.
-import { supersedes } from '@middlewater/core/records/merge';
 import type { Revision, ServerRecord } from '@middlewater/core/records/wire';
 
-import { idOf } from './address';
+import { byId } from './address';
+import { deletionsToRepeat, writesToRepeat } from './afterRestore';
 import type { Layers } from './layers';
 import { writesOf } from './outbox';
 import type { Address, OutboxEntry, ReplicaRecord } from './types';
@@ -17,12 +17,14 @@ export interface Bookmark {
   serverLeadMs: number;
 }
 
-const covers = (one: Revision, other: Revision) =>
-  one.mutationId === other.mutationId || supersedes(one, other);
 const shown = ({ kind, key, write }: OutboxEntry) => ({ kind, key, data: write.data });
-const byId = (records: readonly ServerRecord[]) => new Map(records.map((record) => [idOf(record), record]));
 
-export function createExchange(vault: Vault, layers: Layers, stored: Bookmark | undefined) {
+export function createExchange(
+  vault: Vault,
+  layers: Layers,
+  uuid: () => string,
+  stored: Bookmark | undefined,
+) {
   const { outbox, replica, inTurn, change } = layers;
   let bookmark = stored ?? { cursor: null, lastSyncedAt: null, serverLeadMs: 0 };
 
@@ -42,12 +44,6 @@ export function createExchange(vault: Vault, layers: Layers, stored: Bookmark | 
   function isNews(record: ServerRecord) {
     const held = replica.get(record);
     return held?.version !== record.version || held.mutationId !== record.mutationId;
-  }
-
-  function sendAgain({ kind, key, mutationId, updatedAt, data, supersedes, writtenHere }: ReplicaRecord) {
-    const write = { mutationId, baseVersion: 0, updatedAt, data, supersedes, writtenHere };
-    const queued = outbox.get({ kind, key });
-    return queued ? { ...queued, earlier: [write, ...queued.earlier] } : { kind, key, write, earlier: [] };
   }
 
   /** Takes these writes out of line. A newer revision of the same record stays pending. */
@@ -95,9 +91,10 @@ export function createExchange(vault: Vault, layers: Layers, stored: Bookmark | 
     async absorb(records: readonly ServerRecord[]) {
       if (records.length === 0) return;
       await layers.whenWhole();
-      await inTurn(() => {
+      await inTurn(async () => {
         const news = [...byId(records).values()].filter(isNews).map(withMarks);
-        return change(news, () => replica.put(news));
+        await putAll(deletionsToRepeat(layers, news, uuid));
+        await change(news, () => replica.put(news));
       });
     },
 
@@ -106,13 +103,7 @@ export function createExchange(vault: Vault, layers: Layers, stored: Bookmark | 
     /** Given all that the server has, queues whatever this phone holds that is not among it. */
     async queueMissing(everything: readonly ServerRecord[]) {
       await layers.whenWhole();
-      await inTurn(() => {
-        const onServer = byId(everything);
-        const isCovered = (held: ReplicaRecord) =>
-          [onServer.get(idOf(held)), ...writesOf(outbox.get(held))].some((one) => one && covers(one, held));
-        const missing = replica.all().filter((held) => !isCovered(held));
-        return putAll(missing.map(sendAgain));
-      });
+      await inTurn(() => putAll(writesToRepeat(layers, everything)));
     },
   };
 }

@@ -40,6 +40,8 @@ function stillToSend({ kind, earlier, write }: OutboxEntry): QueuedWrite[] {
   return earlier.length === 0 || deletesHistory || !write.writtenHere ? [...earlier, write] : earlier;
 }
 
+const newestOf = (ids: string[]) => [...new Set(ids.reverse())].slice(0, longestLineage).reverse();
+
 export function revise(
   { kind, key, data, mutationId, now }: Address & Pick<Revision, 'data' | 'mutationId'> & { now: number },
   base: Base,
@@ -51,10 +53,10 @@ export function revise(
   const parent = followsOwn ? ancestry(layered) : base;
   const earlier = queued ? stillToSend(queued) : [];
 
-  const seen = [...new Set([...base.lineage, ...parent.lineage, ...(data === null ? base.history : [])])];
+  const seen = [...base.lineage, ...parent.lineage, ...(data === null ? base.history : [])];
   const isInLine = (id: string) => earlier.some((write) => write.mutationId === id);
   // The write will meet those still in line, so a long run of offline edits must not push them out.
-  const supersedes = [...seen.filter((id) => !isInLine(id)), ...seen.filter(isInLine)].slice(-longestLineage);
+  const supersedes = newestOf([...seen, ...seen.filter(isInLine)]);
 
   // An edit is later than what it edits, even on a clock that has been set back.
   const stamp = Math.max(now, parent.updatedAt ? Date.parse(parent.updatedAt) + 1 : now);

@@ -21,9 +21,10 @@ export async function openRecordStore(
     readOptional<Bookmark>(vault, names, bookmarkName),
     readOptional<object>(vault, names, signInProfileName),
   ]);
-  const exchange = createExchange(vault, layers, bookmark);
+  const uuid = () => crypto.uuid();
+  const exchange = createExchange(vault, layers, uuid, bookmark);
   const serverNow = () => clock.now().getTime() + exchange.bookmark().serverLeadMs;
-  const edits = createEdits(layers, () => crypto.uuid(), serverNow);
+  const edits = createEdits(layers, uuid, serverNow);
 
   return {
     /** Changes whenever anything that can be read here does. */

@@ -1,12 +1,11 @@
 // Lays the outbox over the replica, and works out each record's sync state and history.
 import { isKind, ruleOf, type DataOf, type Kind } from '@middlewater/core/records/kinds';
 
+import { historyKind } from './address';
 import { writesOf, type Outbox } from './outbox';
 import type { Replica } from './replica';
 import { createShelves } from './shelves';
 import type { Address, Held, Replaced, SyncState } from './types';
-
-export const historyKind = 'replaced-versions';
 
 export function createView(outbox: Outbox, replica: Replica) {
   const shelves = createShelves();

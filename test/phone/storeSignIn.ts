@@ -19,10 +19,11 @@ export const testUser: User = {
   pushToken: null,
 };
 
+const testTokens = { accessToken: 'access-token', refreshToken: 'refresh-token' };
+
 /** The next session to start on these services is signed in. */
-export const storeSignIn = (services: DataServices, user: Partial<User> = {}) =>
+export const storeSignIn = (services: DataServices, user: Partial<User> = {}, tokens = testTokens) =>
   createStoredAccount(services, createKeychain(services.secrets)).create({
     user: { ...testUser, ...user },
-    accessToken: 'access-token',
-    refreshToken: 'refresh-token',
+    ...tokens,
   });
