@@ -148,11 +148,13 @@ describe('a deletion', () => {
   }
 
   test.each([
-    ['stands', { updatedAt: at(6) }, null],
+    ['stands', { baseVersion: 1 }, null],
     ['loses', { updatedAt: at(2) }, { note: 'winner' }],
   ])('that %s takes exactly the Replaced versions that it lists', async (_, fields, data) => {
     const [seen] = await withHistory('seen', 'unseen');
-    expect((await save(writeOf(null, { ...fields, supersedes: [seen] }))).record).toMatchObject({ data });
+    const [winner] = (await me.sync()).records;
+    const supersedes = data ? [seen] : [winner.mutationId, seen];
+    expect((await save(writeOf(null, { ...fields, supersedes }))).record).toMatchObject({ data });
     expect(await history()).toEqual(['unseen']);
   });
 
