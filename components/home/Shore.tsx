@@ -8,6 +8,7 @@ import { shoreLight, type TimeOfDay } from '@/constants/artwork';
 import { radius } from '@/constants/spacing';
 
 import { Cairn } from './Cairn';
+import { useHour } from './useHour';
 
 const discs: Record<TimeOfDay, { cx: number; cy: number; r: number }> = {
   dawn: { cx: 172, cy: 76, r: 19 },
@@ -25,16 +26,8 @@ function timeOfDay(hour: number): TimeOfDay {
 const stars = 'M34 22h0M72 40h0M108 16h0M140 46h0M226 20h0M254 48h0M292 14h0M330 34h0';
 const ripples = 'M166 96h28M156 104h16M182 104h22M170 113h24M22 100h22M86 110h18M256 98h20M322 110h22';
 
-export function Shore({
-  hour,
-  stones,
-  label,
-}: {
-  hour: number;
-  stones: Record<ModuleId, number>;
-  label: string;
-}) {
-  const time = timeOfDay(hour);
+export function Shore({ stonesIn, label }: { stonesIn: (module: ModuleId) => number; label: string }) {
+  const time = timeOfDay(useHour());
   const light = shoreLight[time];
   return (
     <View accessible role="img" aria-label={label} style={styles.frame}>
@@ -56,7 +49,7 @@ export function Shore({
             <Cairn
               key={module}
               module={module}
-              stones={stones[module]}
+              stones={stonesIn(module)}
               x={54 + index * 84}
               y={index % 2 ? 166 : 161}
               shade={light.shade}

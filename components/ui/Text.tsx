@@ -26,6 +26,8 @@ export function Text({ variant = 'body', ink = 'text', centred, fill, style, ...
         { color },
         style,
       ]}
+      // A browser drops the limit, so the large-text pictures read it from here.
+      testID={rest.maxFontSizeMultiplier ? `grows-to-${rest.maxFontSizeMultiplier}` : undefined}
       {...rest}
     />
   );

@@ -1,0 +1,11 @@
+// Everything personal lives under this layout, so that no link can reach it without an open account.
+import { AccountGate } from '@/components/shell/AccountGate';
+import { ScreenStack } from '@/components/shell/ScreenStack';
+
+export default function PrivateLayout() {
+  return (
+    <AccountGate>
+      <ScreenStack />
+    </AccountGate>
+  );
+}

@@ -1,0 +1,25 @@
+// Home: the shore, and what today holds.
+import { useProfile } from '@/components/data/useProfile';
+import { useToday } from '@/components/data/useToday';
+import { Screen } from '@/components/ui/Screen';
+import { formatDay } from '@/services/wording';
+
+import { MyShore } from './MyShore';
+import { StreakLine } from './StreakLine';
+import { SyncNotices } from './SyncNotices';
+
+export function HomeScreen() {
+  const { displayName } = useProfile();
+  return (
+    <Screen
+      kind="tab"
+      title={`Hello, ${displayName}`}
+      subtitle={formatDay(useToday(), 'long')}
+      closingLine="One small thing is enough for today."
+    >
+      <SyncNotices />
+      <MyShore />
+      <StreakLine />
+    </Screen>
+  );
+}

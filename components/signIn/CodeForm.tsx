@@ -1,0 +1,65 @@
+// Takes the code that was mailed to an address: typed, pasted or filled in by the phone.
+import { signInCode } from '@middlewater/core/fields';
+import { useState } from 'react';
+
+import { useSession } from '@/components/data/useSession';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice, Problem } from '@/components/ui/Notice';
+import { TextField } from '@/components/ui/TextField';
+import { useAction } from '@/components/ui/useAction';
+
+interface Props {
+  email: string;
+  submitLabel: string;
+  onVerified?: () => unknown;
+}
+
+export function CodeForm({ email, submitLabel, onVerified }: Props) {
+  const session = useSession();
+  const [code, setCode] = useState('');
+  const [resent, setResent] = useState(false);
+  const verify = useAction(async (typed: string) => {
+    setResent(false);
+    await session.verifyCode(email, typed);
+    await onVerified?.();
+  });
+  const resend = useAction(async () => {
+    await session.requestCode(email);
+    setCode('');
+    setResent(true);
+  });
+
+  function type(typed: string) {
+    setCode(typed);
+    const digits = signInCode.safeParse(typed).data;
+    // A stray space after a wrong code must not spend another of the five tries.
+    if (digits && digits !== signInCode.safeParse(code).data) void verify.run(digits);
+  }
+
+  return (
+    <Card>
+      <TextField
+        label="Six-digit code"
+        value={code}
+        onChangeText={type}
+        error={resent ? undefined : verify.problem}
+        hint="It can take a minute. It may be in your spam folder."
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={() => verify.run(code)}
+      />
+      <Problem message={resend.problem} />
+      {resent && (
+        <Notice
+          role="status"
+          icon="mail-outline"
+          message="A new code is on its way. Only the newest one works."
+        />
+      )}
+      <Button label={submitLabel} busy={verify.busy} onPress={() => verify.run(code)} />
+      <Button label="Send a new code" look="quiet" busy={resend.busy} onPress={() => resend.run()} />
+    </Card>
+  );
+}

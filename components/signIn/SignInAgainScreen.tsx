@@ -1,0 +1,16 @@
+// Renews an expired session without touching what is on the phone.
+import { goBack } from '@/components/ui/navigation';
+import { Screen } from '@/components/ui/Screen';
+
+import { FreshCode } from './FreshCode';
+
+export function SignInAgainScreen() {
+  return (
+    <Screen
+      title="Sign in again"
+      subtitle="Everything you have saved is still on this phone, and will sync afterwards."
+    >
+      <FreshCode submitLabel="Sign in" onVerified={goBack} />
+    </Screen>
+  );
+}

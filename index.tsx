@@ -1,0 +1,10 @@
+// The release entry: the app with the phone's real services.
+import { registerRootComponent } from 'expo';
+
+import { Root } from '@/components/shell/Root';
+import { phoneServices } from '@/services/device/phoneServices';
+
+// app.config.ts refuses to build without an HTTPS address.
+const services = phoneServices(String(process.env.EXPO_PUBLIC_API_URL).replace(/\/+$/, ''));
+
+registerRootComponent(() => <Root services={services} />);

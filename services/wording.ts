@@ -1,0 +1,25 @@
+// How days and counts are written, on screen and in exports.
+import type { Day } from '@middlewater/core/days';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+const dayFormats = {
+  long: 'EEEE d MMMM',
+  full: 'd MMMM yyyy',
+  medium: 'EEE d MMM',
+  dated: 'd MMM yyyy',
+  short: 'd MMM',
+  weekday: 'EEEE',
+  shortWeekday: 'EEE',
+  month: 'MMMM yyyy',
+  shortMonth: 'MMM',
+};
+
+export const formatDay = (day: Day, style: keyof typeof dayFormats) =>
+  format(parseISO(day), dayFormats[style]);
+
+/** An instant, by the phone's clock. */
+export const formatMoment = (instant: string) => format(parseISO(instant), "d MMM yyyy 'at' HH:mm");
+
+export const counted = (count: number, one: string, many = `${one}s`) =>
+  `${count} ${count === 1 ? one : many}`;
