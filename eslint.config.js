@@ -85,5 +85,10 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['dev/index.tsx', ...tests], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Playwright reads a fixture's needs from its pattern, even an empty one.
+  { files: ['test/journeys/**'], rules: { 'no-empty-pattern': 'off' } },
+  {
+    files: ['dev/index.tsx', 'test/native/**', ...tests],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 ]);

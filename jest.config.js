@@ -4,7 +4,7 @@ const platform = (name) => ({
   preset: `jest-expo/${name}`,
   testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/services/device/**/*.test.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['<rootDir>/test/native/setup.ts'],
   // These ship as ES modules or as untranspiled source.
   transformIgnorePatterns: ['/node_modules/(?!@?react-native|@?expo|standard-navigation|d3-|internmap)'],
 });
