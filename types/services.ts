@@ -1,6 +1,8 @@
 // Everything that an entry point hands to the app.
 import type { View } from 'react-native';
 
+import type { Billing } from './billing';
+import type { Documents } from './documents';
 import type { Cryptography, KeyValueStore, SecretStore } from './storage';
 
 export interface Clock {
@@ -24,6 +26,9 @@ export interface DataServices {
 }
 
 export interface Services extends DataServices {
+  /** Without it, the Paywall says that purchases are not available. */
+  billing?: Billing;
+  documents: Documents;
   /** The phone's country, as two capital letters. */
   region(): string | null;
   /** Rejects when nothing on the phone can open it, as with `tel:` on a tablet. */

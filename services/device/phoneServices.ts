@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { Services } from '@/types/services';
 
+import { documents } from './documents';
 import { portableServices } from './portableServices';
 import { secrets } from './secrets';
 import { storage } from './storage';
@@ -10,6 +11,7 @@ import { storage } from './storage';
 export const phoneServices = (apiUrl: string): Services => ({
   ...portableServices,
   apiUrl,
+  documents,
   storage,
   secrets,
   focusOn: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
