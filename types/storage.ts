@@ -22,6 +22,8 @@ export interface Cipher {
 
 export interface Cryptography {
   uuid(): string;
+  /** SHA-256, in lower-case hex. */
+  digest(text: string): Promise<string>;
   newKey(): Promise<string>;
   cipher(key: string): Promise<Cipher>;
 }

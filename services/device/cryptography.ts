@@ -1,6 +1,14 @@
 // AES-256-GCM by the phone's own implementation.
 import { fromByteArray, toByteArray } from 'base64-js';
-import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData, randomUUID } from 'expo-crypto';
+import {
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESEncryptionKey,
+  AESSealedData,
+  CryptoDigestAlgorithm,
+  digestStringAsync,
+  randomUUID,
+} from 'expo-crypto';
 
 import type { Cryptography } from '@/types/storage';
 
@@ -8,6 +16,7 @@ const bytesOf = (text: string) => new TextEncoder().encode(text);
 
 export const cryptography: Cryptography = {
   uuid: randomUUID,
+  digest: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
   newKey: async () => (await AESEncryptionKey.generate()).encoded('base64'),
   async cipher(encodedKey) {
     const key = await AESEncryptionKey.import(encodedKey, 'base64');

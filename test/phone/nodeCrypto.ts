@@ -1,10 +1,11 @@
 // The phone's cryptography on node:crypto: AES-256-GCM, as base64 of nonce, text and tag.
-import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHash, randomBytes, randomUUID } from 'node:crypto';
 
 import type { Cryptography } from '@/types/storage';
 
 export const nodeCrypto: Cryptography = {
   uuid: () => randomUUID(),
+  digest: async (text) => createHash('sha256').update(text).digest('hex'),
   newKey: async () => randomBytes(32).toString('base64'),
   async cipher(encodedKey) {
     const key = Buffer.from(encodedKey, 'base64');
