@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 
 /** Runs a task at the start and at each interval, never twice at once. Returns a way to run it early. */
 export function repeat(server: FastifyInstance, interval: number, name: string, task: () => Promise<void>) {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setInterval> | undefined;
   let running: Promise<void> | undefined;
 
   function run() {

@@ -15,6 +15,8 @@ export async function startNewEpoch({ db }: Pick<Storage, 'db'>): Promise<number
         epoch: sql`gen_random_uuid()`,
         last_version: sql`greatest(last_version, (extract(epoch from now()) * 1000000)::bigint)`,
       })
+      // In the order that batches of edits lock accounts.
+      .where('id', 'in', transaction.selectFrom('accounts').select('id').orderBy('id').forNoKeyUpdate())
       .executeTakeFirst(),
   );
   return Number(numUpdatedRows);

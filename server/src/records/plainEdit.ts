@@ -7,6 +7,7 @@ import { ownerOf, type Owner } from '../account/accounts';
 import { admit } from '../account/admit';
 import type { Context } from '../context';
 import { minute } from '../time';
+import { editBatches } from './editBatches';
 import { sealData } from './sealing';
 
 function touchesOnlyItself(kind: Kind, { data }: Write) {
@@ -18,6 +19,7 @@ function touchesOnlyItself(kind: Kind, { data }: Write) {
 export function plainEditor(context: Context) {
   // An account's key never changes, and the write itself finds out if the account has gone.
   const owners = new LruMap<Owner>(50_000, 10 * minute);
+  const batches = editBatches(context);
 
   async function loadOwner(accountId: string) {
     const owner = ownerOf(context, await admit(context, accountId, 0));
@@ -34,23 +36,9 @@ export function plainEditor(context: Context) {
     if (!touchesOnlyItself(kind, write)) return undefined;
     const owner = owners.get(accountId) ?? (await loadOwner(accountId));
     const { baseVersion, mutationId, updatedAt, supersedes, data } = write;
-    const { rows } = await context.db.pool.query<{ version: number | null }>({
-      name: 'write_if_current',
-      text: 'select write_if_current($1, $2, $3, $4, $5, $6, $7, $8, $9, $10) as version',
-      values: [
-        accountId,
-        context.clock.now(),
-        context.rateLimits.requestsPerMinute,
-        baseVersion,
-        kind,
-        key,
-        mutationId,
-        updatedAt,
-        supersedes,
-        sealData(owner, kind, key, data),
-      ],
-    });
-    const version = rows[0]?.version;
-    return version ? { kind, key, version, mutationId, updatedAt, supersedes, data } : undefined;
+    const revision = { kind, key, mutationId, updatedAt, supersedes };
+    const body = sealData(owner, kind, key, data)?.toString('base64');
+    const version = await batches.load({ account: accountId, baseVersion, body, ...revision });
+    return version ? { version, data, ...revision } : undefined;
   };
 }

@@ -23,7 +23,7 @@ export async function up(db: Kysely<unknown>) {
     -- Stores a write that conflicts with nothing, and returns its version. Otherwise it changes nothing,
     -- returns null, and leaves the decision to the server.
     create function write_if_current(
-      account uuid, moment timestamptz, most_requests integer, base_version bigint,
+      account uuid, moment timestamptz, most_requests float, base_version bigint,
       new_kind text, new_key text, new_mutation text, new_stamp timestamptz, new_supersedes text[], new_body bytea
     ) returns bigint language plpgsql as $$
     declare
