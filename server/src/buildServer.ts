@@ -16,6 +16,7 @@ import { acceptOnlyJson } from './http/jsonBodies';
 import { quietLogging, type LogStream } from './http/logging';
 import { repeat } from './http/repeat';
 import { mediaRoutes } from './media/routes';
+import { pageRoutes } from './pages/routes';
 import { recordRoutes } from './records/routes';
 import { mailTickets } from './support/ticketMail';
 import { minute, second } from './time';
@@ -60,6 +61,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
 
   server.register(healthRoute, context);
   server.register(authRoutes, context);
+  server.register(pageRoutes, context);
   server.register(async (signedIn) => {
     requireSignIn(signedIn, context);
     signedIn.register(accountRoutes, context);

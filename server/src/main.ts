@@ -25,7 +25,10 @@ async function main() {
   });
 
   let stopping: Promise<void> | undefined;
-  const stop = () => (stopping ??= server.close().then(db.close).catch(exitWith));
+  function stop() {
+    server.log.info('Stopping once the requests in flight are answered');
+    stopping ??= server.close().then(db.close).catch(exitWith);
+  }
   process.on('SIGTERM', stop).on('SIGINT', stop);
   await server.listen({ port: settings.PORT, host: settings.HOST });
 }
