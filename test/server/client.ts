@@ -73,3 +73,13 @@ export const writeOf = (data: unknown, fields: object = {}) => ({
   data,
   ...fields,
 });
+
+export const ticketOf = (message: string) => ({
+  id: randomUUID(),
+  message,
+  createdAt: '2024-05-03T12:00:00.000Z',
+});
+
+export const receiptOf = (subscriptionId: string, expiresAt: string) => ({
+  receipt: JSON.stringify({ subscriptionId, planId: 'monthly', expiresAt }),
+});
