@@ -1,9 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 
 import { ScreenStack } from '@/components/shell/ScreenStack';
+import { useDocumentCleanup } from '@/components/shell/useDocumentCleanup';
 import { ToastHost } from '@/components/ui/Toast';
 
 export default function RootLayout() {
+  useDocumentCleanup();
   return (
     <>
       <StatusBar style="auto" />

@@ -10,5 +10,5 @@ export interface Documents {
   /** Makes the file, offers it on the share sheet, and deletes it afterwards. */
   share(document: SharedDocument): Promise<void>;
   /** Deletes whatever an interrupted share left behind. */
-  discardAll(): void;
+  discardAll(): Promise<void>;
 }

@@ -1,11 +1,14 @@
 // Everything personal lives under this layout, so that no link can reach it without an open account.
+import { SubscriberProvider } from '@/components/premium/SubscriberProvider';
 import { AccountGate } from '@/components/shell/AccountGate';
 import { ScreenStack } from '@/components/shell/ScreenStack';
 
 export default function PrivateLayout() {
   return (
     <AccountGate>
-      <ScreenStack />
+      <SubscriberProvider>
+        <ScreenStack />
+      </SubscriberProvider>
     </AccountGate>
   );
 }

@@ -1,6 +1,7 @@
 // Home: the shore, and what today holds.
 import { useProfile } from '@/components/data/useProfile';
 import { useToday } from '@/components/data/useToday';
+import { PremiumBadge } from '@/components/premium/PremiumBadge';
 import { Screen } from '@/components/ui/Screen';
 import { formatDay } from '@/services/wording';
 
@@ -15,6 +16,7 @@ export function HomeScreen() {
       kind="tab"
       title={`Hello, ${displayName}`}
       subtitle={formatDay(useToday(), 'long')}
+      action={<PremiumBadge />}
       closingLine="One small thing is enough for today."
     >
       <SyncNotices />

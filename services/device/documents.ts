@@ -32,7 +32,7 @@ async function write({ name, type, content }: SharedDocument) {
   return file;
 }
 
-function discardAll() {
+async function discardAll() {
   clearTimeout(pendingDiscard);
   if (folder().exists) folder().delete();
 }
@@ -40,7 +40,7 @@ function discardAll() {
 export const documents: Documents = {
   discardAll,
   async share(document) {
-    discardAll();
+    await discardAll();
     try {
       await shareAsync((await write(document)).uri, formats[document.type]);
     } finally {

@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { PaywallScreen } from '@/components/premium/PaywallScreen';
+
+export default function PaywallRoute() {
+  return <PaywallScreen reason={useLocalSearchParams<{ for?: string }>().for} />;
+}
