@@ -1,0 +1,51 @@
+// Stands under United States numbers on a phone that may be in another country.
+import { useServices } from '@/components/shell/ServicesContext';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Inline } from '@/components/ui/Layout';
+import { Problem } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { helplineFinderUrl, linesFor } from '@/content/crisisLines';
+import { callLink } from '@/services/crisis/links';
+import { helpNumbers } from '@/services/crisis/numbers';
+
+import { CallButtonsFor } from './CallButtons';
+import { useReachOut } from './useReachOut';
+
+export function ElsewhereNotice({ onCall }: { onCall?: () => void }) {
+  const local = linesFor(useServices().region());
+  const { open, problem } = useReachOut();
+  return (
+    <Card>
+      <Column gap="xxs">
+        <Text variant="strong">Not in the United States?</Text>
+        <Text variant="small" ink="muted">
+          {local
+            ? `Your phone's region is ${local.country}. These are its numbers.`
+            : 'Those numbers may not work where you are. Dial your local emergency number, or look up a line.'}
+        </Text>
+      </Column>
+      {local && <CallButtonsFor numbers={helpNumbers({}, local.region)} onCall={onCall} />}
+      <Inline wrap>
+        <Button
+          label="Open the dialer"
+          icon="keypad"
+          look="soft"
+          accent="blue"
+          grow
+          onPress={() => open(callLink(), 'Open the Phone app, and dial your local emergency number.')}
+        />
+        <Button
+          label="Find a local line"
+          icon="globe-outline"
+          look="soft"
+          accent="blue"
+          role="link"
+          grow
+          onPress={() => open(helplineFinderUrl, `Open ${helplineFinderUrl} in a browser.`)}
+        />
+      </Inline>
+      <Problem message={problem} />
+    </Card>
+  );
+}

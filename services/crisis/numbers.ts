@@ -1,0 +1,35 @@
+// Which numbers Crisis shows: the person's own, else their region's, else those of the United States.
+import { dialable } from '@middlewater/core/phoneNumbers';
+
+import { crisisLines, linesFor, unitedStates, type CrisisNumbers } from '@/content/crisisLines';
+
+export interface HelpNumbers extends CrisisNumbers {
+  lineName: string;
+  /** Set when United States numbers show on a phone that may be somewhere else. */
+  mayBeForeign: boolean;
+}
+
+const same = (one: string, other: string) => dialable(one) === dialable(other);
+
+export function helpNumbers(own: Partial<CrisisNumbers>, region: string | null): HelpNumbers {
+  const local = linesFor(region);
+  const fallback = local ?? unitedStates;
+  const { crisisLine = fallback.crisisLine, emergencyNumber = fallback.emergencyNumber } = own;
+  const hasLine = (lines: CrisisNumbers) => same(lines.crisisLine, crisisLine);
+
+  // Several countries share 116 123, so a number alone does not say whose line it is.
+  const known = [fallback, unitedStates].find(hasLine);
+  const { textLine = known?.textLine ?? null } = own;
+  const isAmerican =
+    hasLine(unitedStates) ||
+    (same(emergencyNumber, unitedStates.emergencyNumber) && !crisisLines.some(hasLine));
+  const isLeftOver = !!textLine && same(textLine.number, unitedStates.crisisLine) && !isAmerican;
+
+  return {
+    crisisLine,
+    emergencyNumber,
+    textLine: isLeftOver ? null : textLine,
+    lineName: known?.lineName ?? 'Crisis line',
+    mayBeForeign: known === unitedStates && local !== unitedStates,
+  };
+}
