@@ -68,6 +68,8 @@ export async function openLayers(vault: Vault, names: readonly string[], clock: 
       await inTurn(async () => {
         const records = await load(unread.splice(0, pagesPerSlice));
         view.refresh(records);
+        // Added up now, a month at a time, so that editing an old entry never has to add up every record.
+        view.shelves.summaries(() => true);
         // An edit made before its page was read could not know which month it took the record from.
         await totals.forget(records.filter(outbox.get).map(monthFor)).catch(() => undefined);
       }).catch((error: unknown) => {

@@ -90,13 +90,11 @@ export async function openAccount(
       wake();
     },
 
-    /** Takes a fresh sign-in to the same address. */
+    /**
+     * Takes a fresh sign-in to the same address. After a restore its account may be a new one. That account has
+     * its own epoch, so sync is reset and sends it everything.
+     */
     async renew({ user, accessToken, refreshToken }: SignedIn) {
-      if (user.id !== account.id) {
-        // The server was restored to before this account was made. With no cursor, sync sends it everything.
-        await store.exchange.keepBookmark({ cursor: null });
-        await sync.whenIdle();
-      }
       await credentials.replace({ accessToken, refreshToken });
       await Promise.allSettled([keepAccount(accountOf(user)), store.keepSignInProfile(profileOf(user))]);
       void sync.now();
