@@ -2,6 +2,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+import { fakeStorePath } from './billing.fake';
+import { loadTestLogins, testLogins } from './logins/testLogins';
 import { startBackend } from './server/backend';
 import { createDatabase } from './server/database';
 
@@ -18,7 +20,15 @@ async function start() {
     printCodes: true,
   });
   const apiUrl = `http://${host}:${ports.api}`;
-  console.log(`App    http://localhost:${ports.app}\nAPI    ${apiUrl}\nInbox  ${backend.inboxUrl}\n`);
+  await loadTestLogins(backend.storage);
+  console.log(`App         http://localhost:${ports.app}
+Fake store  http://localhost:${ports.app}${fakeStorePath}
+Inbox       ${backend.inboxUrl}
+API         ${apiUrl}
+
+Sign in with any address. Its code is printed here and shown in the inbox.
+${testLogins.map(({ email, about }) => `  ${email} ${about}`).join('\n')}
+`);
 
   const expo = spawn(
     process.execPath,
