@@ -23,3 +23,9 @@ export const formatMoment = (instant: string) => format(parseISO(instant), "d MM
 
 export const counted = (count: number, one: string, many = `${one}s`) =>
   `${count} ${count === 1 ? one : many}`;
+
+/** Time left, as a timer shows it: 90 seconds is "1:30". */
+export function formatCountdown(seconds: number) {
+  const whole = Math.ceil(seconds);
+  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
+}

@@ -53,21 +53,21 @@ export function StepBar({ step, of, accent = 'green' }: { step: number; of: numb
   );
 }
 
-const ringSize = 64;
-const ring = { cx: ringSize / 2, cy: ringSize / 2, r: 28, strokeWidth: 6, fill: 'none' };
-const circumference = 2 * Math.PI * ring.r;
-
 export function ProgressRing({
   label,
   fraction,
   accent = 'green',
+  diameter = 64,
   children,
-}: Props & { children?: ReactNode }) {
+}: Props & { diameter?: number; children?: ReactNode }) {
   const colors = useColors();
+  const square = { width: diameter, height: diameter };
+  const ring = { cx: diameter / 2, cy: diameter / 2, r: diameter / 2 - 4, strokeWidth: 6, fill: 'none' };
+  const circumference = 2 * Math.PI * ring.r;
   return (
-    <View {...described(label, fraction)} style={styles.ring}>
+    <View {...described(label, fraction)} style={[styles.ring, square]}>
       <View style={styles.fromTheTop}>
-        <Svg width={ringSize} height={ringSize}>
+        <Svg {...square}>
           <Circle {...ring} stroke={colors.wash[accent]} />
           {fraction > 0 && (
             <Circle
@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
   bar: { height: 6, borderRadius: radius.round },
   segments: { flexDirection: 'row', gap: space.xs },
   segment: { flex: 1 },
-  ring: { width: ringSize, height: ringSize, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   fromTheTop: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

@@ -29,7 +29,7 @@ interface Props {
   /** Stays in view under the content, and above the keyboard. */
   footer?: ReactNode;
   closingLine?: string;
-  /** When this changes the page scrolls to its top, as for a new step. */
+  /** When this changes the page scrolls to its top and its title takes the focus, as for a new step. */
   step?: string | number;
   children?: ReactNode;
 }
@@ -68,7 +68,9 @@ export function Screen({ title, subtitle, kind = 'page', onBack = goBack, isHelp
           {parts.above}
           <Column gap="xs">
             <Inline spread>
-              <Heading level={1}>{title}</Heading>
+              <Heading level={1} takesFocus={step !== undefined}>
+                {title}
+              </Heading>
               {parts.action}
             </Inline>
             {!!subtitle && <Text ink="muted">{subtitle}</Text>}
