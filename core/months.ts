@@ -3,6 +3,8 @@ import { eachDay, shiftDay, weekAround, type Day, type DayRange } from './days';
 
 export type Month = string;
 
+export const monday = 1;
+
 export function shiftMonth(month: Month, by: number): Month {
   const first = new Date(`${month}-01`);
   first.setUTCMonth(first.getUTCMonth() + by);

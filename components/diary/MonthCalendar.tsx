@@ -1,6 +1,6 @@
 // A month's grid of days, on a card. Its title opens the year, for months far back.
 import { monthOf, type Day } from '@middlewater/core/days';
-import { shiftMonth, weeksOf, type Month } from '@middlewater/core/months';
+import { monday, shiftMonth, weeksOf, type Month } from '@middlewater/core/months';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -15,8 +15,6 @@ import { formatDay } from '@/services/wording';
 import { CalendarDay, type DayLook } from './CalendarDay';
 import { MonthPicker } from './MonthPicker';
 import { PeriodStepper } from './PeriodStepper';
-
-const monday = 1;
 
 interface Props {
   month: Month;

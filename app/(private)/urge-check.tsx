@@ -1,0 +1,1 @@
+export { UrgeCheckScreen as default } from '@/components/diary/UrgeCheckScreen';

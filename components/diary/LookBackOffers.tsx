@@ -1,0 +1,48 @@
+// Offers a look back at each of these days on which something was acted on, once things have had time to settle.
+import { shiftDay, wallTime, type DayRange } from '@middlewater/core/days';
+import { deservesLookBack, isCalmMoment } from '@middlewater/core/lookBackOffer';
+import { router } from 'expo-router';
+
+import { useClockReading } from '@/components/data/useClockReading';
+import { useRecords } from '@/components/data/useRecords';
+import { useToday } from '@/components/data/useToday';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { formatDay } from '@/services/wording';
+
+export function LookBackOffers(range: DayRange) {
+  const today = useToday();
+  const days = useRecords('diary', range).flatMap(({ key, data }) =>
+    deservesLookBack(data, today) ? key : [],
+  );
+  const done = useRecords('chain-analyses', range).map(({ data }) => data.date);
+  const checkIns = useRecords('crisis-events').map(({ data }) => data);
+  const isCalm = useClockReading((clock) =>
+    isCalmMoment(clock.now(), wallTime(clock.now(), clock.timeZone()).hour, checkIns),
+  );
+  if (!isCalm || days.length === 0) return null;
+  return (
+    <RowGroup>
+      {days.map((day) =>
+        done.includes(day) ? (
+          <Row
+            key={day}
+            icon="link-outline"
+            title={`You looked back at ${formatDay(day, 'weekday')}`}
+            subtitle="Read what you noticed."
+            onPress={() => router.push('/chains')}
+          />
+        ) : (
+          <Row
+            key={day}
+            icon="link-outline"
+            accent="blue"
+            title={`Look back at ${formatDay(day, 'weekday')}`}
+            subtitle="If you feel ready, trace what led up to it, without blame."
+            onPress={() => router.push(`/chain/${day}`)}
+          />
+        ),
+      )}
+    </RowGroup>
+  );
+}

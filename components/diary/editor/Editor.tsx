@@ -1,0 +1,78 @@
+// The diary card for one day. It keeps the date that it was opened for.
+import { shiftDay, type Day } from '@middlewater/core/days';
+import { limits } from '@middlewater/core/limits';
+import { useState } from 'react';
+
+import { useToday } from '@/components/data/useToday';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { formatDay } from '@/services/wording';
+
+import { DeleteEntry } from '../DeleteEntry';
+import { LookBackOffers } from '../LookBackOffers';
+import { useMeasures } from '../useMeasures';
+import { DiscardDraft } from './DiscardDraft';
+import { HistoryLink, SyncTrouble } from './EntryNotices';
+import { MeasuresCard } from './MeasuresCard';
+import { SaveButton } from './SaveButton';
+import { SkillsCard } from './SkillsCard';
+import { UrgesCard } from './UrgesCard';
+import { useCard } from './useCard';
+import { YesterdayOffer } from './YesterdayOffer';
+
+function nameOf(date: Day, today: Day) {
+  if (date === today) return 'Today';
+  return date === shiftDay(today, -1) ? 'Yesterday' : formatDay(date, 'weekday');
+}
+
+export function Editor({ date }: { date: Day }) {
+  const today = useToday();
+  const { saved, draft, card, change } = useCard(date);
+  const measures = useMeasures(saved ? [saved.data, card] : [card]);
+  // A notice that came with the first answer would move the sliders under the person's thumb.
+  const [isResumed, setResumed] = useState(draft !== undefined);
+  if (isResumed && !draft) setResumed(false);
+
+  return (
+    <Screen
+      title={`${nameOf(date, today)}'s card`}
+      subtitle={formatDay(date, 'full')}
+      footer={<SaveButton date={date} />}
+    >
+      {date === today && <YesterdayOffer today={today} />}
+      {saved && <SyncTrouble entry={saved} />}
+      {isResumed && (
+        <Notice
+          icon="pencil"
+          accent="muted"
+          message="This is your draft, as you left it. It isn't saved yet."
+        >
+          <DiscardDraft date={date} />
+        </Notice>
+      )}
+      {date < today && <LookBackOffers from={date} to={date} />}
+      <MeasuresCard group="emotion" measures={measures} card={card} onChange={change} />
+      <UrgesCard measures={measures} card={card} onChange={change} />
+      <MeasuresCard group="other" measures={measures} card={card} typed={draft?.typed} onChange={change} />
+      <SkillsCard skillIds={card.skillIds} onChange={change} />
+      <Card>
+        <TextField
+          label="Note"
+          placeholder="Anything you'd like to remember"
+          multiline
+          limit={limits.diaryNote}
+          value={card.note}
+          onChangeText={(note) => change((latest) => ({ ...latest, note }))}
+        />
+      </Card>
+      <Column gap="xs">
+        <HistoryLink date={date} />
+        {draft && !isResumed && <DiscardDraft date={date} />}
+        {saved && <DeleteEntry date={date} what="entry" />}
+      </Column>
+    </Screen>
+  );
+}

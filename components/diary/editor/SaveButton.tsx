@@ -1,0 +1,35 @@
+// Save, with the reason above it when that failed. Its state is its own, so a tap renders nothing of the card.
+import type { Day } from '@middlewater/core/days';
+import { Keyboard } from 'react-native';
+
+import { usePremium } from '@/components/data/usePremium';
+import { useServices } from '@/components/shell/ServicesContext';
+import { Button } from '@/components/ui/Button';
+import { Problem } from '@/components/ui/Notice';
+import { saveDraft } from '@/services/diary/entries';
+
+import { useSaving } from '../useSaving';
+
+export function SaveButton({ date }: { date: Day }) {
+  const services = useServices();
+  const premium = usePremium();
+  const saving = useSaving({
+    date,
+    save: (store) => saveDraft(store, services, date, premium),
+    toast: 'Card saved',
+    closes: true,
+  });
+
+  function save() {
+    void saving.run();
+    // It would cover the check-in's call buttons.
+    Keyboard.dismiss();
+  }
+
+  return (
+    <>
+      <Problem message={saving.problem} />
+      <Button label="Save" busy={saving.busy} onPress={save} />
+    </>
+  );
+}

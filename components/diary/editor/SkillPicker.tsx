@@ -1,0 +1,70 @@
+// A sheet for ticking skills, a module at a time or by searching them all.
+import { moduleIds, type ModuleId } from '@middlewater/core/modules';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Choice } from '@/components/ui/Chip';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { Toggle } from '@/components/ui/Toggle';
+import { moduleAccents } from '@/constants/colors';
+import { modules } from '@/content/modules';
+import { skillsIn } from '@/content/skills';
+import { searchSkills } from '@/services/skills/search';
+
+const mostMatches = 20;
+const moduleOptions = moduleIds.map((id) => ({
+  value: id,
+  label: modules[id].title,
+  accent: moduleAccents[id],
+}));
+
+interface Props {
+  chosen: readonly string[];
+  onToggle: (id: string) => void;
+  onClose: () => void;
+}
+
+export function SkillPicker({ chosen, onToggle, onClose }: Props) {
+  const [query, setQuery] = useState('');
+  const [moduleId, setModuleId] = useState<ModuleId>('mindfulness');
+  // The sheet stays at its full height, so the search field does not move as the matches come and go.
+  const minHeight = useWindowDimensions().height * 0.7;
+  const isSearching = query.trim() !== '';
+  const listed = isSearching ? searchSkills(query).slice(0, mostMatches) : skillsIn(moduleId);
+  return (
+    <Sheet
+      open
+      title="Skills used"
+      onClose={onClose}
+      footer={
+        <Button label={chosen.length > 0 ? `Done, ${chosen.length} ticked` : 'Done'} onPress={onClose} />
+      }
+    >
+      <TextField
+        label="Search skills"
+        value={query}
+        onChangeText={setQuery}
+        autoCorrect={false}
+        returnKeyType="search"
+      />
+      {!isSearching && (
+        <Choice label="Module" options={moduleOptions} value={moduleId} onChange={setModuleId} />
+      )}
+      <View style={{ minHeight }}>
+        {listed.map(({ id, title }) => (
+          <Toggle
+            key={id}
+            role="checkbox"
+            label={title}
+            on={chosen.includes(id)}
+            onChange={() => onToggle(id)}
+          />
+        ))}
+        {listed.length === 0 && <Text ink="muted">No skill matches that. You might try another word.</Text>}
+      </View>
+    </Sheet>
+  );
+}

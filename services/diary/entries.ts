@@ -1,0 +1,100 @@
+// Saving, restoring and deleting entries. A save tells what the crisis rule found whether or not it succeeds.
+import { mayOpen, type Feature } from '@middlewater/core/access';
+import type { CrisisCause } from '@middlewater/core/crisis';
+import { wallTime, type Day } from '@middlewater/core/days';
+import { isBlank, sameAnswers, type CardAnswers } from '@middlewater/core/diaryAnswers';
+import { diaryMeasures } from '@middlewater/core/diaryMeasures';
+import { countCharacters, limits } from '@middlewater/core/limits';
+import type { DiaryEntry } from '@middlewater/core/records/diary';
+import { readAmount } from '@middlewater/core/typedAmount';
+
+import { ExplainedError } from '@/services/problems';
+import type { RecordStore } from '@/services/records/store';
+import type { DataServices } from '@/types/services';
+
+import { discardDraft, draftFor, draftName, type Draft } from './drafts';
+import { findCause } from './findCause';
+
+type Tools = Pick<DataServices, 'clock' | 'crypto'>;
+
+export interface SaveOutcome {
+  cause: CrisisCause | null;
+  /** Null when the day still has no entry. */
+  entryId: string | null;
+  /** Why it was not saved. */
+  failure?: unknown;
+}
+
+export class DiaryFull extends ExplainedError {
+  override message = `The free diary holds ${limits.freeEntries} entries, so this card is kept as a draft for now.`;
+}
+
+export const newEntry = (store: RecordStore): Feature => ({
+  type: 'newEntry',
+  savedEntries: store.summary()?.entries ?? 0,
+});
+
+async function withCrisisRule(
+  store: RecordStore,
+  { clock }: Tools,
+  card: CardAnswers & Pick<DiaryEntry, 'id' | 'date'>,
+  write: (entry: DiaryEntry) => Promise<void>,
+): Promise<SaveOutcome> {
+  const savedId = () => store.get('diary', card.date)?.data.id;
+  const cause = await findCause(store, card, card.date, wallTime(clock.now(), clock.timeZone()).day);
+  const entry = { ...card, id: savedId() ?? card.id, crisisFlag: cause !== null };
+  const failure = await write(entry).catch((error: unknown) => error);
+  return { cause, entryId: savedId() ?? null, failure };
+}
+
+function checkDraft(store: RecordStore, { card, typed }: Draft) {
+  const fields = store.list('diary-fields').map(({ data }) => data);
+  for (const measure of diaryMeasures(fields, [card])) {
+    const { problem } = readAmount(typed[measure.id] ?? '', measure);
+    if (problem) throw new ExplainedError(`${measure.label}: ${problem}`);
+  }
+  if (countCharacters(card.note) > limits.diaryNote) {
+    throw new ExplainedError(`Shorten your note to ${limits.diaryNote} characters, then save again.`);
+  }
+  if (isBlank(card)) throw new ExplainedError('Rate one thing or write a few words, then save.');
+}
+
+export function saveDraft(store: RecordStore, tools: Tools, date: Day, premium: boolean) {
+  const draft = draftFor(store, date);
+  const id = draft.entryId ?? tools.crypto.uuid();
+  return withCrisisRule(store, tools, { ...draft.card, id, date }, async (entry) => {
+    checkDraft(store, draft);
+    const isNew = !draft.entryId && !store.get('diary', date);
+    if (isNew && !mayOpen(premium, newEntry(store))) throw new DiaryFull();
+    await store.save('diary', date, entry, draft.base);
+    // Anything changed while the write was under way is still unsaved.
+    if (store.local.get(draftName(date)) === draft) discardDraft(store, date);
+  });
+}
+
+/** What it displaces becomes a Replaced version in turn, so restoring can be undone. The free limit does not apply. */
+export function restoreVersion(store: RecordStore, tools: Tools, version: DiaryEntry) {
+  const { date } = version;
+  return withCrisisRule(store, tools, version, async (entry) => {
+    const current = store.get('diary', date);
+    const base = store.baseOf('diary', date);
+    if (
+      current &&
+      !store.replacedVersions('diary', date).some(({ data }) => sameAnswers(data, current.data))
+    ) {
+      const { data, updatedAt } = current;
+      await store.save('replaced-versions', tools.crypto.uuid(), {
+        kind: 'diary',
+        key: date,
+        updatedAt,
+        data,
+      });
+    }
+    await store.save('diary', date, entry, base);
+  });
+}
+
+export async function deleteEntry(store: RecordStore, date: Day) {
+  await store.remove('diary', date);
+  discardDraft(store, date);
+}
