@@ -16,7 +16,9 @@ export function LookBackOffers(range: DayRange) {
     deservesLookBack(data, today) ? key : [],
   );
   const done = useRecords('chain-analyses', range).map(({ data }) => data.date);
-  const checkIns = useRecords('crisis-events').map(({ data }) => data);
+  const checkIns = useRecords('crisis-events', { from: shiftDay(today, -1), to: shiftDay(today, 1) }).map(
+    ({ data }) => data,
+  );
   const isCalm = useClockReading((clock) =>
     isCalmMoment(clock.now(), wallTime(clock.now(), clock.timeZone()).hour, checkIns),
   );

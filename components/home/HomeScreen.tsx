@@ -1,6 +1,7 @@
 // Home: the shore, and what today holds.
 import { useProfile } from '@/components/data/useProfile';
 import { useToday } from '@/components/data/useToday';
+import { TodayCard } from '@/components/diary/TodayCard';
 import { PremiumBadge } from '@/components/premium/PremiumBadge';
 import { Screen } from '@/components/ui/Screen';
 import { formatDay } from '@/services/wording';
@@ -21,6 +22,7 @@ export function HomeScreen() {
     >
       <SyncNotices />
       <MyShore />
+      <TodayCard />
       <StreakLine />
     </Screen>
   );
