@@ -3,7 +3,6 @@ import { isFreeMedia, type MediaId } from '@middlewater/core/media';
 
 import type { MeditationSession, Soundscape } from '@/types/meditation';
 
-import type { MeditationText } from '@/types/meditation';
 import { bodyScan } from './body-scan';
 import { boxBreathing } from './box-breathing';
 import { crisisResilience } from './crisis-resilience';

@@ -1,10 +1,10 @@
 // The edge of a wood: birds near and far, a breeze in the leaves, and a small brook to one side.
+import { blackbird, dove, finch, greatTit, sing, warbler } from './birds';
 import { bandPass, lowPass } from '../synth/filters';
 import { bubble, tap } from '../synth/grains';
 import { addBed, createScene, place, scatter, type Scene } from '../synth/scene';
 import { fromDb, sampleRate, type Signal } from '../synth/signal';
 import { inSpace } from '../synth/space';
-import { blackbird, dove, finch, greatTit, sing, warbler } from './birds';
 
 /** A far bird is quieter, and more of it is echo. */
 const birds = [

@@ -4,10 +4,10 @@ import { join } from 'node:path';
 import type { VoiceTable } from '@middlewater/core/meditationScript';
 
 import { decodeMono } from '../ffmpeg';
-import { amplified, mixInto, rms, sampleRate, toSamples, type Signal } from '../synth/signal';
-import { inSpace } from '../synth/space';
 import { speak } from './festival';
 import { cueFileName, findRecordings } from './recordings';
+import { amplified, mixInto, rms, sampleRate, toSamples, type Signal } from '../synth/signal';
+import { inSpace } from '../synth/space';
 
 /** Room for a player that pauses late. */
 const secondsBetweenCues = 2;
