@@ -1,5 +1,6 @@
 // How days and counts are written, on screen and in exports.
 import type { Day } from '@middlewater/core/days';
+import type { Average } from '@middlewater/core/trends';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -11,6 +12,7 @@ const dayFormats = {
   short: 'd MMM',
   weekday: 'EEEE',
   shortWeekday: 'EEE',
+  narrowWeekday: 'EEEEE',
   month: 'MMMM yyyy',
   shortMonth: 'MMM',
 };
@@ -29,3 +31,7 @@ export function formatCountdown(seconds: number) {
   const whole = Math.ceil(seconds);
   return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
 }
+
+/** An average always says how many days it covers. */
+export const averageWords = ({ mean, days }: Average, unit = '') =>
+  `${mean.toFixed(1)}${unit} over ${counted(days, 'day')}`;

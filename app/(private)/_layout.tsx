@@ -1,5 +1,6 @@
 // Everything personal lives under this layout, so that no link can reach it without an open account.
 import { SubscriberProvider } from '@/components/premium/SubscriberProvider';
+import { MilestoneWatcher } from '@/components/progress/MilestoneWatcher';
 import { AccountGate } from '@/components/shell/AccountGate';
 import { ScreenStack } from '@/components/shell/ScreenStack';
 
@@ -9,6 +10,7 @@ export default function PrivateLayout() {
       <SubscriberProvider>
         <ScreenStack />
       </SubscriberProvider>
+      <MilestoneWatcher />
     </AccountGate>
   );
 }

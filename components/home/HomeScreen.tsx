@@ -3,6 +3,7 @@ import { useProfile } from '@/components/data/useProfile';
 import { useToday } from '@/components/data/useToday';
 import { TodayCard } from '@/components/diary/TodayCard';
 import { PremiumBadge } from '@/components/premium/PremiumBadge';
+import { QuizCard } from '@/components/quiz/QuizCard';
 import { Screen } from '@/components/ui/Screen';
 import { formatDay } from '@/services/wording';
 
@@ -24,6 +25,7 @@ export function HomeScreen() {
       <MyShore />
       <TodayCard />
       <StreakLine />
+      <QuizCard />
     </Screen>
   );
 }

@@ -1,0 +1,46 @@
+// One thing from the diary card over time, and skills against mood.
+import { limits } from '@middlewater/core/limits';
+import { useState } from 'react';
+
+import { DayChart } from '@/components/charts/DayChart';
+import { SpanPicker } from '@/components/charts/SpanPicker';
+import { useSummary } from '@/components/data/useSummary';
+import { WholeHistory } from '@/components/data/WholeHistory';
+import { useAccess } from '@/components/premium/useAccess';
+import { Card } from '@/components/ui/Card';
+
+import { MeasurePicker } from './MeasurePicker';
+import { seriesOf } from './measures';
+import { NoRatings } from './NoRatings';
+import { SkillsAgainstMood } from './SkillsAgainstMood';
+import { useDiaryDays } from './useDiaryDays';
+
+const month = 30;
+
+export function Trends({ measureId, onPick }: { measureId?: string; onPick: (id: string) => void }) {
+  const { may, ifAllowed } = useAccess();
+  const hasNoCards = useSummary()?.entries === 0;
+  const [wanted, setWanted] = useState(month);
+  const isLocked = (days: number) => !may({ type: 'trend', days });
+  // Premium can end while a long trend is on show.
+  const days = isLocked(wanted) ? limits.freeTrendDays : wanted;
+  const { range, entries, measures } = useDiaryDays(days);
+  const measure = measures.find(({ id }) => id === measureId) ?? measures[0];
+
+  if (hasNoCards || !measure) return <NoRatings title="No trends yet" />;
+  return (
+    <WholeHistory>
+      <MeasurePicker measures={measures} chosen={measure.id} onPick={onPick} />
+      <Card>
+        <SpanPicker
+          days={days}
+          isLocked={isLocked}
+          onChange={(span) => ifAllowed({ type: 'trend', days: span }, () => setWanted(span))}
+        />
+        <DayChart series={seriesOf(measure, range, entries)} />
+      </Card>
+      {/* A week can never have five days on each side. */}
+      <SkillsAgainstMood days={Math.max(days, month)} />
+    </WholeHistory>
+  );
+}

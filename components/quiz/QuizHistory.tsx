@@ -1,0 +1,59 @@
+// Scores over time, and strength by module over the same days.
+import { lastDays } from '@middlewater/core/days';
+import { questionsADay, strengthByModule } from '@middlewater/core/quiz';
+import { byDay, daysInAWeek } from '@middlewater/core/trends';
+import { useState } from 'react';
+
+import { axisOutOf } from '@/components/charts/axes';
+import { DayChart } from '@/components/charts/DayChart';
+import { Meter } from '@/components/charts/Meter';
+import type { Series } from '@/components/charts/series';
+import { SpanPicker } from '@/components/charts/SpanPicker';
+import { useRecords } from '@/components/data/useRecords';
+import { useSummary } from '@/components/data/useSummary';
+import { useToday } from '@/components/data/useToday';
+import { WholeHistory } from '@/components/data/WholeHistory';
+import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+import { moduleAccents } from '@/constants/colors';
+import { modules } from '@/content/modules';
+import { findQuestion } from '@/services/quiz/play';
+import { counted } from '@/services/wording';
+
+export function QuizHistory() {
+  const quizzes = useSummary()?.quizzes ?? 0;
+  const [days, setDays] = useState(quizzes > daysInAWeek ? 30 : daysInAWeek);
+  const range = lastDays(days, useToday());
+  const attempts = useRecords('quiz-attempts', range).map(({ data }) => data);
+  const series: Series = {
+    label: 'Score',
+    accent: 'green',
+    axis: axisOutOf(questionsADay),
+    range,
+    readings: byDay(range, attempts).map((attempt) => attempt?.score),
+    gap: 'No quiz',
+  };
+  return (
+    <WholeHistory>
+      <Section title="Your scores" hint={`${counted(quizzes, 'quiz', 'quizzes')} so far.`}>
+        <Card>
+          <SpanPicker days={days} onChange={setDays} />
+          <DayChart series={series} />
+        </Card>
+      </Section>
+      <Section title="Strength by module" hint={`Right answers in the last ${days} days.`}>
+        <Card>
+          {strengthByModule(attempts, findQuestion).map(({ module, asked, right }) => (
+            <Meter
+              key={module}
+              label={modules[module].title}
+              reading={asked > 0 ? `${right} of ${asked}` : 'None asked'}
+              fraction={asked > 0 ? right / asked : 0}
+              accent={moduleAccents[module]}
+            />
+          ))}
+        </Card>
+      </Section>
+    </WholeHistory>
+  );
+}
