@@ -1,0 +1,1 @@
+export { ChainsScreen as default } from '@/components/chain/ChainsScreen';
