@@ -4,6 +4,7 @@ import { useToday } from '@/components/data/useToday';
 import { TodayCard } from '@/components/diary/TodayCard';
 import { PremiumBadge } from '@/components/premium/PremiumBadge';
 import { QuizCard } from '@/components/quiz/QuizCard';
+import { SuggestedSkill } from '@/components/skills/SuggestedSkill';
 import { Screen } from '@/components/ui/Screen';
 import { formatDay } from '@/services/wording';
 
@@ -25,6 +26,7 @@ export function HomeScreen() {
       <MyShore />
       <TodayCard />
       <StreakLine />
+      <SuggestedSkill />
       <QuizCard />
     </Screen>
   );

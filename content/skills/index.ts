@@ -24,4 +24,6 @@ const byId = new Map(skills.map((skill) => [skill.id, skill]));
 /** Undefined for a skill that only a newer app knows. */
 export const findSkill = (id: string) => byId.get(id);
 
+export const findSkills = (ids: readonly string[]) => ids.flatMap((id) => findSkill(id) ?? []);
+
 export const skillsIn = (module: ModuleId) => skills.filter((skill) => skill.module === module);

@@ -1,7 +1,7 @@
 // Finds skills by title, acronym or everyday words.
 import MiniSearch from 'minisearch';
 
-import { findSkill, skills } from '@/content/skills';
+import { findSkills, skills } from '@/content/skills';
 import type { Skill } from '@/types/skill';
 
 import { asTerm, phrasesIn, wordsIn } from './queryWords';
@@ -44,6 +44,7 @@ function matches(query: string, fuzzy: (term: string) => number) {
   const words = wordsIn(query);
   return prepareSearch().search({
     queries: [
+      { queries: [asTerm(query)], fields: ['name'], boost: { name: 8 }, prefix: true },
       {
         queries: [query],
         tokenize: (text) => phrasesIn(text).filter(telling),
@@ -69,5 +70,5 @@ export function searchSkills(query: string): Skill[] {
   // Two swapped letters count as two typos, which is too loose for a short word unless nothing else fits.
   const found = close.length > 0 ? close : matches(query, (term) => (term.length >= 5 ? 2 : 0));
   const least = (found[0]?.score ?? 0) * weakestShare;
-  return found.filter(({ score }) => score >= least).flatMap(({ id }) => findSkill(id) ?? []);
+  return findSkills(found.filter(({ score }) => score >= least).map(({ id }) => id));
 }
