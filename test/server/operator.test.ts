@@ -1,11 +1,13 @@
 // The release entry and the operator's commands, run as docs/operating.md gives them.
 import { randomBytes } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 
 import { expect, onTestFinished, test } from 'vitest';
 
 import { entry, receiptOf, writeOf } from './client';
 import { releaseClusters } from './cluster';
 import { backUp, queryAll, restore } from './postgres';
+import { run } from './processes';
 import { administer, createDatabase } from '../../dev/server/database';
 import { connect } from '../../server/src/database/connect';
 
@@ -16,6 +18,9 @@ const save = async (phone, date, note, fields = {}) =>
 
 test("a server that can't start says why, in a line", async () => {
   const { start, settings } = await newCluster();
+  await start();
+  await queryAll(settings.DATABASE_URL, `insert into kysely_migration values ('9999-newer', '2999-01-01')`);
+  await expect(start()).rejects.toThrow(/^Exit 1: .*9999-newer.*\n$/);
   await expect(start({ TOKEN_SECRET: '' })).rejects.toThrow(/^Exit 1: TOKEN_SECRET is not set.\n$/);
   await expect(start({ DATABASE_URL: settings.DATABASE_URL.replace('_test_', '_none_') })).rejects.toThrow(
     /^Exit 1: DATABASE_URL does not work: .*\n$/,
@@ -145,3 +150,19 @@ test('an ordinary owner can run, back up and restore it, twice over, and phones 
   expect((await server.withToken(newcomer.accessToken).sync()).code).toBe('unauthorized');
   expect((await refresh(newcomer)).body.code).toBe('unauthorized');
 }, 120_000);
+
+test("the manual's command carries a deletion over to a restored database", async () => {
+  const [damaged, restored] = [await newCluster(), await newCluster()];
+  const before = await damaged.start();
+  const [leaver, stayer] = [await before.signIn(), await before.signIn()];
+  restore(restored.database.url, await backUp(damaged.database.url));
+  await leaver.call('DELETE', '/account');
+
+  const manual = await readFile(`${__dirname}/../../docs/operating.md`, 'utf8');
+  const env = { ...process.env, OLD_URL: damaged.database.url, DATABASE_URL: restored.database.url };
+  await run('sh', ['-c', /psql "\$OLD_URL"[^`]+/.exec(manual)[0]], { env });
+
+  const { withToken } = await restored.start();
+  expect((await withToken(leaver.accessToken).sync()).code).toBe('account_deleted');
+  expect((await withToken(stayer.accessToken).sync()).records).toEqual([]);
+});

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { shiftDay } from '@middlewater/core/days';
+import { merge } from '@middlewater/core/records/merge';
 import { syncPage, writeAnswer } from '@middlewater/core/records/wire';
 import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
@@ -108,6 +109,29 @@ describe('a conflict', () => {
     await save(attempt(5, at(2)), `/quiz-attempts/${date}`);
     await save(attempt(1, at(1)), `/quiz-attempts/${date}`);
     expect((await me.sync()).records).toMatchObject([{ data: { score: 1 } }]);
+  });
+
+  test('is decided as core decides it, whichever path the write takes', async () => {
+    const step = fc.record({
+      mutationId: fc.uuid(),
+      updatedAt: fc.constantFrom(at(1), at(2), at(3)),
+      data: fc.option(fc.constant(entry(date))),
+      isCurrent: fc.boolean(),
+      lineage: fc.constantFrom('none', 'empty', 'stored'),
+    });
+    let stored;
+    for (const { isCurrent, lineage, ...revision } of fc.sample(fc.noBias(step), { seed: 1, numRuns: 80 })) {
+      const write = {
+        ...revision,
+        baseVersion: isCurrent && stored ? stored.version : 0,
+        supersedes: { empty: [], stored: stored && [stored.mutationId] }[lineage],
+      };
+      const { writeStands, loser } = merge('diary', stored, write);
+      const { record, replaced } = await save(write);
+      expect(record.mutationId).toBe((writeStands ? write : stored).mutationId);
+      expect(replaced?.mutationId).toBe(loser?.mutationId);
+      stored = record;
+    }
   });
 
   test('among many writes at once loses none', async () => {
