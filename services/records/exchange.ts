@@ -1,11 +1,11 @@
 // The store's side of sync: what is waiting to go, and what to do with the server's answers.
-import type { Revision, ServerRecord } from '@middlewater/core/records/wire';
+import type { ServerRecord } from '@middlewater/core/records/wire';
 
 import { byId } from './address';
 import { deletionsToRepeat, writesToRepeat } from './afterRestore';
 import type { Layers } from './layers';
 import { writesOf } from './outbox';
-import type { Address, OutboxEntry, ReplicaRecord } from './types';
+import type { Address, OutboxEntry, QueuedWrite, ReplicaRecord } from './types';
 import type { Vault } from './vault';
 
 export const bookmarkName = 'sync';
@@ -47,8 +47,8 @@ export function createExchange(
   }
 
   /** Takes these writes out of line. A newer revision of the same record stays pending. */
-  async function dequeue(mutationIds: ReadonlySet<string>) {
-    const isDone = ({ mutationId }: Revision) => mutationIds.has(mutationId);
+  async function dequeue(done: ReadonlySet<QueuedWrite>) {
+    const isDone = (write: QueuedWrite) => done.has(write);
     const finished = outbox.all().filter((entry) => writesOf(entry).every(isDone));
     await change(finished.map(shown), () => outbox.remove(finished));
     const advanced = outbox.all().filter(({ earlier }) => earlier.some(isDone));
@@ -76,15 +76,14 @@ export function createExchange(
         isRefused: earlier.length === 0 && refusal !== undefined,
       })),
 
-    markSynced: (mutationIds: ReadonlySet<string>) => inTurn(() => dequeue(mutationIds)),
+    /** Takes the very objects that `waiting` gave. An id would not do: one deletion's tombstones all share it. */
+    markSynced: (writes: ReadonlySet<QueuedWrite>) => inTurn(() => dequeue(writes)),
 
     /** A refused write that has been edited since makes way for that edit. */
-    markRefused: (address: Address, mutationId: string, refusal: string) =>
+    markRefused: (address: Address, write: QueuedWrite, refusal: string) =>
       inTurn(() => {
         const entry = outbox.get(address);
-        return entry?.write.mutationId === mutationId
-          ? putAll([{ ...entry, refusal }])
-          : dequeue(new Set([mutationId]));
+        return entry?.write === write ? putAll([{ ...entry, refusal }]) : dequeue(new Set([write]));
       }),
 
     /** Stores pulled records. Of two with one address, the later in the list stands. */

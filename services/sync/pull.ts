@@ -22,17 +22,24 @@ export async function pull(send: Send, exchange: Exchange, { onProgress, onStart
     const mustCompare = start === null && (await exchange.holdsRecords());
     let cursor = start;
     let batch: ServerRecord[] = [];
+
+    async function keepSoFar() {
+      if (mustCompare || batch.length === 0) return;
+      await exchange.absorb(batch.splice(0));
+      await exchange.keepBookmark({ cursor });
+    }
+
     for (;;) {
-      const page = await send(calls.changes(cursor));
+      const page = await send(calls.changes(cursor)).catch(async (error: unknown) => {
+        await keepSoFar();
+        throw error;
+      });
       if (page.reset && cursor !== null) return pullFrom(null);
       batch = batch.concat(page.records);
       cursor = page.cursor;
       if (!page.more) break;
       onProgress(page.progress ?? 0);
-      if (!mustCompare && batch.length >= recordsPerBatch) {
-        await exchange.absorb(batch.splice(0));
-        await exchange.keepBookmark({ cursor });
-      }
+      if (batch.length >= recordsPerBatch) await keepSoFar();
     }
     if (mustCompare) await exchange.queueMissing(batch);
     await exchange.absorb(batch);

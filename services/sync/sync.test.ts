@@ -198,6 +198,23 @@ test('a refused record says why, holds up no other, and goes through once the se
   expect(phone.entry()).toEqual(synced('refused'));
 });
 
+test('a download that breaks off keeps what it has, and carries on from there', async () => {
+  const [phone, other] = await signedInPhones(2);
+  await other.write('on the first page');
+  let cursor;
+  phone.line.tamper = async (_, pass) => {
+    if (cursor) throw new TypeError('Lost');
+    const page = await (await pass()).json();
+    cursor = page.cursor;
+    return Response.json({ ...page, more: true });
+  };
+  await phone.sync.now();
+  await phone.launch();
+  await phone.sync.whenIdle();
+  expect(phone.entry().note).toBe('on the first page');
+  expect(phone.line.requests.at(-1)).toBe(`GET /sync?since=${cursor}`);
+});
+
 test('a new phone takes in ten years with few writes, and a save then writes no more than on day one', async () => {
   const days = eachDay(lastDays(3500, '2026-12-31'));
   const practices = days.flatMap((date) => Array.from({ length: 5 }, () => practiceOn(date)));

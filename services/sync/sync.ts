@@ -6,6 +6,7 @@ import { calls } from '@/services/api/calls';
 import type { Send } from '@/services/api/http';
 import type { RecordStore } from '@/services/records/store';
 import { StoreError } from '@/services/records/StoreError';
+import type { QueuedWrite } from '@/services/records/types';
 import type { DataServices } from '@/types/services';
 
 import { pull } from './pull';
@@ -41,7 +42,7 @@ export function createSync(store: RecordStore, { send, serverLeadMs }: Connectio
     firstDownload: lastSyncedAt === null ? 0 : null,
   }));
   // Writes that the server has taken, and that no pull has confirmed yet.
-  const answered = new Set<string>();
+  const answered = new Set<QueuedWrite>();
   let running: Promise<void> | undefined;
   let isWanted = false;
   let retriesRefused = false;
@@ -51,13 +52,13 @@ export function createSync(store: RecordStore, { send, serverLeadMs }: Connectio
     const waiting = exchange.waiting().filter(({ isRefused }) => retriesRefused || !isRefused);
     retriesRefused = false;
     for (const { kind, key, write } of waiting) {
-      if (answered.has(write.mutationId)) continue;
+      if (answered.has(write)) continue;
       try {
         await send(calls.write(kind, key, write));
-        answered.add(write.mutationId);
+        answered.add(write);
       } catch (error) {
         if (!hasCode(error, 'invalid', 'too_large', 'not_found', 'premium_required')) throw error;
-        await exchange.markRefused({ kind, key }, write.mutationId, error.message);
+        await exchange.markRefused({ kind, key }, write, error.message);
       }
     }
   }
