@@ -39,7 +39,7 @@ function readTime(text: string, field: Counted) {
 
 function readNumber(text: string, field: Counted) {
   const [, digits, words = ''] = numberAndWords.exec(text) ?? [];
-  const singular = (name: string) => name.replace(/(..)(es|s|e)$/, '$1');
+  const singular = (name: string) => name.replace(/(..)[es]*$/, '$1');
   const unit = plainText(field.unit ?? '').toLowerCase();
   // Another unit, or a word such as "k", would change what the number means.
   const isItsUnit = unit

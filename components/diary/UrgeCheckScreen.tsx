@@ -31,8 +31,10 @@ export function UrgeCheckScreen() {
   const check = useAction(async () => {
     if (!store || isBlank(card)) throw new ExplainedError('Rate an urge, or tap "No urges today".');
     const cause = await findCause(store, card, today, today);
-    if (cause) openCheckIn({ cause, entryId: null, date: today, replace: true });
-    else setDone(true);
+    if (!cause) return setDone(true);
+    // The Paywall closes too, so that leaving the check-in does not lead to an offer.
+    if (router.canDismiss()) router.dismissAll();
+    openCheckIn({ cause, entryId: null, date: today });
   });
 
   if (isDone) {
