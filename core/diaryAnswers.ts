@@ -1,5 +1,5 @@
 // Filling in a diary card: what it starts with, and what each answer does to it.
-import { isAnswered, type Measure, type Ratings } from './diaryMeasures';
+import type { Measure, Ratings } from './diaryMeasures';
 import type { Practice } from './records/activity';
 import type { DiaryEntry } from './records/diary';
 
@@ -45,6 +45,13 @@ export const withSkills = (card: CardAnswers, more: readonly string[]): CardAnsw
   skillIds: [...new Set([...card.skillIds, ...more])],
 });
 
+/** The five skills ticked most often in these entries. */
+export function usualSkills(entries: readonly Pick<DiaryEntry, 'skillIds'>[]) {
+  const ticks = entries.flatMap(({ skillIds }) => skillIds);
+  const count = (id: string) => ticks.filter((tick) => tick === id).length;
+  return [...new Set(ticks)].sort((one, other) => count(other) - count(one)).slice(0, 5);
+}
+
 function withKey<Value>(values: Record<string, Value> | undefined, key: string, value: Value | undefined) {
   const changed = { ...values };
   if (value === undefined) delete changed[key];
@@ -73,5 +80,5 @@ export const isFelt = (urge: Measure, card: Ratings) => !!urge.valueIn(card) || 
 /** "No urges today", ticked or unticked. It never touches an urge that was felt or acted on. */
 export const withNoUrges = (card: CardAnswers, urges: readonly Measure[], ticked: boolean) =>
   urges
-    .filter((urge) => !isFelt(urge, card) && (ticked || isAnswered(urge, card)))
+    .filter((urge) => !isFelt(urge, card))
     .reduce((changed, urge) => withAnswer(changed, urge, { value: ticked ? 0 : undefined }), card);

@@ -22,8 +22,9 @@ function gistOf({ emotions, skillIds }: DiaryEntry) {
     .filter((key) => emotions[key])
     .sort((one, other) => (emotions[other] ?? 0) - (emotions[one] ?? 0))
     .slice(0, 2)
-    .map((key) => `${standardLabels[key]}\u00a0${emotions[key]}`);
-  return [...strongest, ...(skillIds.length > 0 ? [counted(skillIds.length, 'skill')] : [])].join(' · ');
+    .map((key) => `${standardLabels[key]} ${emotions[key]}`);
+  const skills = skillIds.length > 0 ? [counted(skillIds.length, 'skill')] : [];
+  return [...strongest, ...skills].map((part) => part.replace(' ', '\u00a0')).join(' · ');
 }
 
 interface Props {

@@ -30,7 +30,7 @@ export function LookBackOffers(range: DayRange) {
           <Row
             key={day}
             icon="link-outline"
-            title={`You looked back at ${formatDay(day, 'weekday')}`}
+            title={`You looked back at ${formatDay(day, 'medium')}`}
             subtitle="Read what you noticed."
             onPress={() => router.push('/chains')}
           />
@@ -39,7 +39,7 @@ export function LookBackOffers(range: DayRange) {
             key={day}
             icon="link-outline"
             accent="blue"
-            title={`Look back at ${formatDay(day, 'weekday')}`}
+            title={`Look back at ${formatDay(day, 'medium')}`}
             subtitle="If you feel ready, trace what led up to it, without blame."
             onPress={() => router.push(`/chain/${day}`)}
           />

@@ -18,7 +18,8 @@ interface Props {
 }
 
 export function MonthPicker({ month: chosen, lastMonth, onPick }: Props) {
-  const [january, setJanuary] = useState(`${chosen.slice(0, 4)}-01`);
+  const [stepped, setJanuary] = useState<Month>();
+  const january = stepped ?? `${chosen.slice(0, 4)}-01`;
   return (
     <>
       <PeriodStepper
@@ -26,7 +27,7 @@ export function MonthPicker({ month: chosen, lastMonth, onPick }: Props) {
         isLatest={shiftMonth(january, 12) > lastMonth}
         onStep={(by) => setJanuary(shiftMonth(january, by * 12))}
       >
-        <Heading takesFocus={chosen.startsWith(january.slice(0, 4))}>{january.slice(0, 4)}</Heading>
+        <Heading takesFocus={stepped === undefined}>{january.slice(0, 4)}</Heading>
       </PeriodStepper>
       <Inline wrap style={styles.months}>
         {Array.from({ length: 12 }, (_, index) => shiftMonth(january, index)).map((month) => (
@@ -49,5 +50,5 @@ export function MonthPicker({ month: chosen, lastMonth, onPick }: Props) {
 
 const styles = StyleSheet.create({
   months: { paddingHorizontal: space.md, paddingVertical: space.xs },
-  month: { flexBasis: '28%' },
+  month: { flexBasis: '28%', paddingHorizontal: 0 },
 });

@@ -50,11 +50,11 @@ test('own fields are filled in, stand in the week’s grid, and keep their histo
   await tap(page, "I'm okay for now");
 
   await tap(page, 'My week');
-  await see(page, '13 May – 19 May 2024');
+  await see(page, '13 May – 19 May');
   await tap(page, /^Therapy day/);
   await inspect(page, 'therapy-day');
   await tap(page, 'Thursday', 'radio');
-  await see(page, '9 May – 15 May 2024');
+  await see(page, '9 May – 15 May');
   await expectGridRow(page, 'Binge urge: Tuesday 0, Wednesday 4 acted on');
   await expectGridRow(page, 'Hours slept: Tuesday 6.5, Wednesday 7.75');
   await expectGridRow(page, 'Medication taken: Tuesday Yes');
@@ -109,6 +109,6 @@ test('a look-back is offered the next day, and never on the day or in the hours 
   await tap(page, 'Go back');
   await tap(page, '15 May 2024, filled in');
   await inspect(page, 'editor-look-back');
-  await tap(page, /^Look back at Wednesday/);
+  await tap(page, /^Look back at Wed 15 May/);
   await expect(page).toHaveURL(/\/chain\/2024-05-15$/);
 });

@@ -4,7 +4,6 @@ import { limits } from '@middlewater/core/limits';
 import { useState } from 'react';
 
 import { useToday } from '@/components/data/useToday';
-import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -14,6 +13,7 @@ import { formatDay } from '@/services/wording';
 import { DeleteEntry } from '../DeleteEntry';
 import { LookBackOffers } from '../LookBackOffers';
 import { useMeasures } from '../useMeasures';
+import { CardPart } from './CardPart';
 import { DiscardDraft } from './DiscardDraft';
 import { HistoryLink, SyncTrouble } from './EntryNotices';
 import { MeasuresCard } from './MeasuresCard';
@@ -40,7 +40,7 @@ export function Editor({ date }: { date: Day }) {
     <Screen
       title={`${nameOf(date, today)}'s card`}
       subtitle={formatDay(date, 'full')}
-      footer={<SaveButton date={date} />}
+      footer={<SaveButton date={date} draft={draft} />}
     >
       {date === today && <YesterdayOffer today={today} />}
       {saved && <SyncTrouble entry={saved} />}
@@ -57,17 +57,17 @@ export function Editor({ date }: { date: Day }) {
       <MeasuresCard group="emotion" measures={measures} card={card} onChange={change} />
       <UrgesCard measures={measures} card={card} onChange={change} />
       <MeasuresCard group="other" measures={measures} card={card} typed={draft?.typed} onChange={change} />
-      <SkillsCard skillIds={card.skillIds} onChange={change} />
-      <Card>
+      <SkillsCard date={date} skillIds={card.skillIds} onChange={change} />
+      <CardPart title="Anything else?">
         <TextField
           label="Note"
-          placeholder="Anything you'd like to remember"
+          placeholder="What you'd like to remember"
           multiline
           limit={limits.diaryNote}
           value={card.note}
           onChangeText={(note) => change((latest) => ({ ...latest, note }))}
         />
-      </Card>
+      </CardPart>
       <Column gap="xs">
         <HistoryLink date={date} />
         {draft && !isResumed && <DiscardDraft date={date} />}

@@ -21,15 +21,24 @@ interface Props {
 
 export function MeasureInput(props: Props) {
   const { measure, value, onChange } = props;
-  const look = { label: measure.label, accent: accentOf(measure) };
+  // A day with no urges should not be drawn in the colour of trouble.
+  const accent = value === 0 ? 'muted' : accentOf(measure);
   const answer = (fresh?: number) => onChange((card) => withAnswer(card, measure, { value: fresh }));
 
   if (measure.type === 'number') return <AmountInput {...props} />;
   if (measure.type === 'scale')
-    return <RatingSlider {...look} value={value} onChange={answer} onClear={() => answer()} />;
+    return (
+      <RatingSlider
+        label={measure.label}
+        accent={accent}
+        value={value}
+        onChange={answer}
+        onClear={() => answer()}
+      />
+    );
   return (
     <YesOrNo
-      {...look}
+      label={measure.label}
       value={value === undefined ? undefined : value > 0}
       // Tapping the chosen answer again takes it back.
       onChange={(yes) => answer(Number(yes) === value ? undefined : Number(yes))}

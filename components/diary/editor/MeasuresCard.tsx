@@ -22,7 +22,7 @@ export function MeasuresCard({ group, measures, card, typed, onChange }: Props) 
   return (
     <CardPart
       title={groupTitles[group]}
-      hint={group === 'emotion' ? 'Each at its strongest. Skip any you like.' : undefined}
+      hint={group === 'emotion' ? 'At their strongest. You can skip any.' : undefined}
     >
       {shown.map((measure) => (
         <MeasureInput

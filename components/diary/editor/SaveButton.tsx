@@ -1,16 +1,18 @@
 // Save, with the reason above it when that failed. Its state is its own, so a tap renders nothing of the card.
 import type { Day } from '@middlewater/core/days';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { usePremium } from '@/components/data/usePremium';
 import { useServices } from '@/components/shell/ServicesContext';
 import { Button } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Notice';
+import type { Draft } from '@/services/diary/drafts';
 import { saveDraft } from '@/services/diary/entries';
 
 import { useSaving } from '../useSaving';
 
-export function SaveButton({ date }: { date: Day }) {
+export function SaveButton({ date, draft }: { date: Day; draft: Draft | undefined }) {
   const services = useServices();
   const premium = usePremium();
   const saving = useSaving({
@@ -20,7 +22,11 @@ export function SaveButton({ date }: { date: Day }) {
     closes: true,
   });
 
+  // The reason goes once the card changes, to leave room above the keyboard for putting it right.
+  const [tried, setTried] = useState(draft);
+
   function save() {
+    setTried(draft);
     void saving.run();
     // It would cover the check-in's call buttons.
     Keyboard.dismiss();
@@ -28,7 +34,7 @@ export function SaveButton({ date }: { date: Day }) {
 
   return (
     <>
-      <Problem message={saving.problem} />
+      {draft === tried && <Problem message={saving.problem} />}
       <Button label="Save" busy={saving.busy} onPress={save} />
     </>
   );

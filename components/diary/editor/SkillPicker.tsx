@@ -4,12 +4,11 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Choice } from '@/components/ui/Chip';
+import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
-import { moduleAccents } from '@/constants/colors';
 import { modules } from '@/content/modules';
 import { skillsIn } from '@/content/skills';
 import { searchSkills } from '@/services/skills/search';
@@ -17,8 +16,8 @@ import { searchSkills } from '@/services/skills/search';
 const mostMatches = 20;
 const moduleOptions = moduleIds.map((id) => ({
   value: id,
-  label: modules[id].title,
-  accent: moduleAccents[id],
+  label: modules[id].title.replace(/ .*/, ''),
+  spoken: modules[id].title,
 }));
 
 interface Props {
@@ -51,7 +50,7 @@ export function SkillPicker({ chosen, onToggle, onClose }: Props) {
         returnKeyType="search"
       />
       {!isSearching && (
-        <Choice label="Module" options={moduleOptions} value={moduleId} onChange={setModuleId} />
+        <Segments label="Module" options={moduleOptions} value={moduleId} onChange={setModuleId} />
       )}
       <View style={{ minHeight }}>
         {listed.map(({ id, title }) => (

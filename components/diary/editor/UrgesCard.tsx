@@ -7,7 +7,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { Toggle } from '@/components/ui/Toggle';
 import { Divider } from '@/components/ui/Divider';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -33,19 +33,19 @@ export function UrgesCard({ measures, card, onChange }: Props) {
   const firstStrong = urgeKeys.find((key) => hasStrongUrge({ [key]: card.urges[key] }));
   return (
     <CardPart title={groupTitles.urge} hint="Noticing an urge is a skill in itself.">
-      <Chip
+      <Toggle
+        role="checkbox"
         label={unfelt.length === urges.length ? 'No urges today' : 'No other urges'}
-        icon="ellipse-outline"
-        chosen={areNone}
-        onPress={() => onChange((latest) => withNoUrges(latest, urges, !areNone))}
+        on={areNone}
+        onChange={(ticked) => onChange((latest) => withNoUrges(latest, urges, ticked))}
       />
-      {urges.map((urge, index) => (
+      {urges.map((urge) => (
         <Urge
           key={urge.id}
           urge={urge}
           value={urge.valueIn(card)}
           acted={urge.actedIn(card)}
-          isFirst={index === 0}
+
           offersHelp={urge.id === firstStrong}
           onChange={onChange}
         />
@@ -58,21 +58,20 @@ interface UrgeProps {
   urge: Measure;
   value: number | undefined;
   acted: boolean | undefined;
-  isFirst: boolean;
   offersHelp: boolean;
   onChange: ChangeCard;
 }
 
-function Urge({ urge, value, acted, isFirst, offersHelp, onChange }: UrgeProps) {
+function Urge({ urge, value, acted, offersHelp, onChange }: UrgeProps) {
   return (
     <Column gap="sm">
       <View>
-        {!isFirst && <Divider />}
+        <Divider />
         <MeasureInput measure={urge} value={value} onChange={onChange} />
       </View>
       <YesOrNo
         label={`Acted on: ${urge.label}`}
-        accent="clay"
+
         value={acted}
         onChange={(yes) => onChange((card) => withAnswer(card, urge, { acted: yes }))}
       >

@@ -37,6 +37,7 @@ interface Props {
 
 const widthForSideLabels = 360;
 const charactersInNarrowCell = 4;
+const longWord = /[^\s-]{12}/;
 
 function sentenceOf({ label, cells }: GridRow, weekdays: readonly string[]) {
   const answers = cells.flatMap((cell, index) =>
@@ -52,7 +53,9 @@ export function GridCard({ title, days, rows, children }: Props) {
   const hasLongNumber = rows.some(({ cells }) =>
     cells.some((cell) => cell && cell.text.length > charactersInNarrowCell),
   );
-  const layout = hasLongNumber || width / fontScale < widthForSideLabels ? labelsAbove : labelsBeside;
+  const hasLongWord = rows.some(({ label }) => longWord.test(label));
+  const layout =
+    hasLongNumber || hasLongWord || width / fontScale < widthForSideLabels ? labelsAbove : labelsBeside;
   return (
     <Card style={styles.card}>
       <View style={layout.row}>

@@ -22,7 +22,8 @@ import { WeekGrid } from './WeekGrid';
 export function WeekScreen() {
   const firstWeekday = useProfile().therapyWeekday ?? monday;
   const [weeksBack, setWeeksBack] = useState(0);
-  const week = weekAround(shiftDay(useToday(), -7 * weeksBack), firstWeekday);
+  const today = useToday();
+  const week = weekAround(shiftDay(today, -7 * weeksBack), firstWeekday);
   const entries = useRecords('diary', week).map(({ data }) => data);
   const isLoaded = useLoadedSince(week.from);
   return (
@@ -30,7 +31,8 @@ export function WeekScreen() {
       <SyncNotices />
       <PeriodStepper period="week" isLatest={weeksBack === 0} onStep={(by) => setWeeksBack(weeksBack - by)}>
         <Text variant="heading" centred maxFontSizeMultiplier={1.4}>
-          {formatDay(week.from, 'short')} – {formatDay(week.to, 'dated')}
+          {formatDay(week.from, 'short')} –{' '}
+          {formatDay(week.to, week.to.startsWith(today.slice(0, 4)) ? 'short' : 'dated')}
         </Text>
       </PeriodStepper>
       {!isLoaded && <Loading label="Opening your history…" />}
