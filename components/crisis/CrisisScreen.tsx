@@ -1,42 +1,70 @@
 // Crisis, and the check-in that a diary card can open. People come first, then ways to get through.
+import type { CrisisEvent } from '@middlewater/core/records/activity';
+import { router, type Href } from 'expo-router';
+
 import { useRecordStore } from '@/components/data/useRecordStore';
 import { useToday } from '@/components/data/useToday';
+import { PlanRow } from '@/components/safetyPlan/PlanRow';
 import { Button } from '@/components/ui/Button';
 import { goBack } from '@/components/ui/navigation';
 import { Notice, Problem } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { notMonitored } from '@/content/checkIn';
 import { disclaimer } from '@/content/disclaimer';
 import { promptFor } from '@/services/crisis/prompt';
 
+import { CrisisSkills } from './CrisisSkills';
+import { LearnLinks } from './LearnLinks';
 import { Lifelines } from './Lifelines';
+import { MyPeople } from './MyPeople';
 import { useOpenedCheckIn } from './openCheckIn';
 import { useCrisisLog } from './useCrisisLog';
+import { useHelpNumbers } from './useHelpNumbers';
 
 export function CrisisScreen() {
   const opened = useOpenedCheckIn();
   const choose = useCrisisLog(opened);
+  const numbers = useHelpNumbers();
   // Behind the app lock there is no store, and the cause is as private as the entry.
   const checkIn = useRecordStore() && opened;
   const { isMedical, ...prompt } = promptFor(checkIn, useToday());
 
-  function leave() {
-    choose('okay');
-    goBack();
+  function open(href: Href, choice: CrisisEvent['choice']) {
+    router.push(href);
+    choose(choice);
   }
 
+  function leave() {
+    goBack();
+    choose('okay');
+  }
+
+  const footer = (
+    <>
+      {checkIn?.saveFailed && <Problem message="Your card wasn't saved. You can go back and try again." />}
+      <Button label="I'm okay for now" look="soft" onPress={leave} />
+    </>
+  );
+
   return (
-    <Screen
-      isHelp
-      {...prompt}
-      closingLine={disclaimer}
-      footer={<Button label="I'm okay for now" look="soft" onPress={leave} />}
-    >
-      <Lifelines emergencyFirst={isMedical} onReach={() => choose('calledLine')} />
-      {checkIn?.saveFailed && (
-        <Problem message="Your card wasn't saved. What you wrote is still there, so you can try again when you go back." />
-      )}
+    <Screen isHelp {...prompt} closingLine={disclaimer} footer={footer}>
+      <Lifelines numbers={numbers} emergencyFirst={isMedical} onReach={() => choose('calledLine')} />
       <Notice message={notMonitored} icon="eye-off-outline" accent="muted" />
+      <RowGroup>
+        <PlanRow />
+        <Row
+          icon="headset-outline"
+          accent="blue"
+          title="Crisis meditation"
+          subtitle="A calm voice to follow"
+          onPress={() => open('/crisis/meditation', 'meditated')}
+        />
+      </RowGroup>
+      <MyPeople onReach={() => choose('calledLine')} />
+      <CrisisSkills onOpen={(id) => open(`/crisis/skill/${id}`, 'openedSkill')} />
+      <LearnLinks />
     </Screen>
   );
 }

@@ -1,19 +1,17 @@
 // Stands under United States numbers on a phone that may be in another country.
-import { useServices } from '@/components/shell/ServicesContext';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Problem } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { helplineFinderUrl, linesFor } from '@/content/crisisLines';
+import { helplineFinderUrl, type CountryLines } from '@/content/crisisLines';
 import { callLink } from '@/services/crisis/links';
 import { helpNumbers } from '@/services/crisis/numbers';
 
 import { CallButtonsFor } from './CallButtons';
 import { useReachOut } from './useReachOut';
 
-export function ElsewhereNotice({ onCall }: { onCall?: () => void }) {
-  const local = linesFor(useServices().region());
+export function ElsewhereNotice({ local, onCall }: { local?: CountryLines; onCall?: () => void }) {
   const { open, problem } = useReachOut();
   return (
     <Card>

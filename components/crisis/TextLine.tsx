@@ -3,29 +3,29 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Problem } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { textLineLabel, type HelpNumbers } from '@/services/crisis/numbers';
 
 import { useReachOut } from './useReachOut';
 
 export function TextLine({
-  line: { number, keyword },
+  line,
   onText,
 }: {
-  line: { number: string; keyword?: string };
+  line: NonNullable<HelpNumbers['textLine']>;
   onText?: () => void;
 }) {
   const { text, problem } = useReachOut(onText);
-  const label = keyword ? `Text ${keyword} to ${number}` : `Text ${number}`;
   return (
     <Column gap="xs">
       <Button
-        label={label}
+        label={textLineLabel(line)}
         icon="chatbubble"
         look="soft"
         accent="blue"
-        onPress={() => text(number, keyword)}
+        onPress={() => text(line.number, line.keyword)}
       />
       <Text variant="small" ink="muted" centred selectable>
-        If talking is too much: {number}
+        If talking is too much: {line.number}
       </Text>
       <Problem message={problem} />
     </Column>

@@ -1,4 +1,5 @@
 // Home: the shore, and what today holds.
+import { DayAfterCard } from '@/components/crisis/DayAfterCard';
 import { useProfile } from '@/components/data/useProfile';
 import { useToday } from '@/components/data/useToday';
 import { TodayCard } from '@/components/diary/TodayCard';
@@ -24,6 +25,7 @@ export function HomeScreen() {
     >
       <SyncNotices />
       <MyShore />
+      <DayAfterCard />
       <TodayCard />
       <StreakLine />
       <SuggestedSkill />

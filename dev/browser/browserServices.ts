@@ -11,5 +11,7 @@ export const browserServices = (apiUrl: string): Services => ({
   documents,
   storage,
   secrets,
+  // Linking assigns a tel: link to the location, where a test can neither see it nor make it fail.
+  openUrl: async (url) => void window.open(url, /^(tel|sms):/.test(url) ? '_self' : '_blank', 'noopener'),
   focusOn: (view) => view.focus(),
 });

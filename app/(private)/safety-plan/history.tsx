@@ -1,0 +1,1 @@
+export { PlanHistoryScreen as default } from '@/components/safetyPlan/PlanHistoryScreen';
