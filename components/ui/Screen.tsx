@@ -22,6 +22,8 @@ interface Props {
   onBack?: () => void;
   /** Set where the screen is the help itself: "I'm struggling" then scrolls back to its top. */
   isHelp?: boolean;
+  /** Lies behind the whole screen. */
+  backdrop?: ReactNode;
   /** Stands above the title. */
   above?: ReactNode;
   /** Stands beside the title. */
@@ -52,6 +54,7 @@ export function Screen({ title, subtitle, kind = 'page', onBack = goBack, isHelp
         { backgroundColor: colors.page, paddingBottom: kind === 'tab' ? 0 : insets.bottom },
       ]}
     >
+      {parts.backdrop}
       {/* Android draws edge to edge, so there too the window no longer shrinks for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <TopBar onHelp={isHelp ? () => scroller.current?.scrollTo({ y: 0 }) : undefined}>
