@@ -20,6 +20,8 @@ export interface MeditationSession extends Listing {
   id: SessionId;
   kind: MeditationKind;
   defaultMinutes: number;
+  /** The screen is left to go dark, and the bell is soft. */
+  isForSleep?: boolean;
   cautions: Caution[];
   script: MeditationScript;
   voice: VoiceTable;

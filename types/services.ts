@@ -1,6 +1,7 @@
 // Everything that an entry point hands to the app.
 import type { View } from 'react-native';
 
+import type { AudioOutput, MediaCache } from './audio';
 import type { Billing } from './billing';
 import type { Documents } from './documents';
 import type { Cryptography, KeyValueStore, SecretStore } from './storage';
@@ -29,6 +30,8 @@ export interface Services extends DataServices {
   /** Without it, the Paywall says that purchases are not available. */
   billing?: Billing;
   documents: Documents;
+  audio: AudioOutput;
+  mediaCache: MediaCache;
   /** The phone's country, as two capital letters. */
   region(): string | null;
   /** Rejects when nothing on the phone can open it, as with `tel:` on a tablet. */

@@ -8,6 +8,7 @@ export const windingDown: MeditationText = {
   summary: 'Set the day aside and let the body grow heavy. It is fine to fall asleep.',
   icon: 'moon-outline',
   defaultMinutes: 30,
+  isForSleep: true,
   cautions: ['IN'],
   script: {
     opening: [

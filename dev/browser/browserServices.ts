@@ -2,13 +2,17 @@
 import { portableServices } from '@/services/device/portableServices';
 import type { Services } from '@/types/services';
 
+import { audio } from './audio';
 import { documents } from './documents';
+import { createMediaCache } from './mediaCache';
 import { secrets, storage } from './storage';
 
 export const browserServices = (apiUrl: string): Services => ({
   ...portableServices,
   apiUrl,
   documents,
+  audio,
+  mediaCache: createMediaCache(),
   storage,
   secrets,
   // Linking assigns a tel: link to the location, where a test can neither see it nor make it fail.

@@ -1,6 +1,7 @@
 // The libraries' own test doubles for their native parts.
 import 'react-native-gesture-handler/jestSetup';
 
+jest.mock('expo-audio', () => require('./expoAudio'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,0 +1,23 @@
+// How long a looping sound really played between two readings of it.
+export interface LoopReading {
+  /** The clock, in seconds. */
+  at: number;
+  /** Seconds into the loop. */
+  position: number;
+}
+
+const toleranceSeconds = 1;
+
+/**
+ * The clock counts laps that nobody saw. Where the position contradicts it, the sound stopped unannounced or the
+ * clock was changed, and the position is believed.
+ */
+export function heardBetween(before: LoopReading, after: LoopReading, loopSeconds: number): number {
+  if (!(loopSeconds > 0)) return 0;
+  const withinLoop = (seconds: number) => ((seconds % loopSeconds) + loopSeconds) % loopSeconds;
+  const passed = after.at - before.at;
+  const moved = withinLoop(after.position - before.position);
+  const apart = withinLoop(passed - moved);
+  const agree = passed >= 0 && Math.min(apart, loopSeconds - apart) <= toleranceSeconds;
+  return agree ? passed : Math.min(moved, Math.abs(passed));
+}
