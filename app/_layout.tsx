@@ -1,5 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 
+import { AppLockProvider } from '@/components/lock/AppLockProvider';
+import { ReminderProvider } from '@/components/reminders/ReminderProvider';
 import { ScreenStack } from '@/components/shell/ScreenStack';
 import { useDocumentCleanup } from '@/components/shell/useDocumentCleanup';
 import { ToastHost } from '@/components/ui/Toast';
@@ -9,10 +11,12 @@ export { CrashPage as ErrorBoundary } from '@/components/crisis/CrashPage';
 export default function RootLayout() {
   useDocumentCleanup();
   return (
-    <>
+    <AppLockProvider>
       <StatusBar style="auto" />
-      <ScreenStack />
+      <ReminderProvider>
+        <ScreenStack />
+      </ReminderProvider>
       <ToastHost />
-    </>
+    </AppLockProvider>
   );
 }

@@ -1,9 +1,12 @@
 // Everything that an entry point hands to the app.
+import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
 import type { AudioOutput, MediaCache } from './audio';
 import type { Billing } from './billing';
+import type { DeviceLock } from './deviceLock';
 import type { Documents } from './documents';
+import type { Reminders, TimePickerProps } from './reminders';
 import type { Cryptography, KeyValueStore, SecretStore } from './storage';
 
 export interface Clock {
@@ -32,6 +35,15 @@ export interface Services extends DataServices {
   documents: Documents;
   audio: AudioOutput;
   mediaCache: MediaCache;
+  reminders: Reminders;
+  TimePicker: ComponentType<TimePickerProps>;
+  deviceLock: DeviceLock;
+  /** On Android, a permission dialog or the share sheet also counts. */
+  onBackground: Signal;
+  /** Only on iOS: the app is in the switcher, or under a system dialog. */
+  onInactive: Signal;
+  /** Opens this app's page in the phone's settings. */
+  openSystemSettings(): Promise<void>;
   /** The phone's country, as two capital letters. */
   region(): string | null;
   /** Rejects when nothing on the phone can open it, as with `tel:` on a tablet. */

@@ -1,11 +1,12 @@
 // A panel over the foot of a screen. Keep what is typed in it in the screen's state: it steps aside for Crisis.
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, size, space } from '@/constants/spacing';
 
+import { Covered } from './Covered';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { Inline } from './Layout';
@@ -21,7 +22,8 @@ export interface SheetProps {
 }
 
 export function Sheet({ open, ...rest }: SheetProps) {
-  return open && <OpenSheet {...rest} />;
+  const isCovered = use(Covered);
+  return open && !isCovered && <OpenSheet {...rest} />;
 }
 
 function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, 'open'>) {

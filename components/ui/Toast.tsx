@@ -1,9 +1,10 @@
 // A short message that passes by itself. It outlives the screen that raised it and never takes a tap.
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
+import { Concealed } from '@/components/data/Concealed';
 import { radius, size, space } from '@/constants/spacing';
 
 import { Text } from './Text';
@@ -18,7 +19,9 @@ export const hideToast = () => useToast.setState({ toast: null });
 const readingTime = (message: string) => 2500 + message.length * 50;
 
 export function ToastHost() {
-  const { toast } = useToast();
+  // Behind the app lock, a toast waits.
+  const isConcealed = use(Concealed);
+  const toast = useToast((state) => (isConcealed ? null : state.toast));
   const colors = useColors();
   const insets = useSafeAreaInsets();
   useAnnouncement(toast?.message);

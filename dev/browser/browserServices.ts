@@ -3,9 +3,12 @@ import { portableServices } from '@/services/device/portableServices';
 import type { Services } from '@/types/services';
 
 import { audio } from './audio';
+import { deviceLock } from './deviceLock';
 import { documents } from './documents';
 import { createMediaCache } from './mediaCache';
+import { openSystemSettings, reminders } from './reminders';
 import { secrets, storage } from './storage';
+import { TimePicker } from './TimePicker';
 
 export const browserServices = (apiUrl: string): Services => ({
   ...portableServices,
@@ -13,6 +16,10 @@ export const browserServices = (apiUrl: string): Services => ({
   documents,
   audio,
   mediaCache: createMediaCache(),
+  reminders,
+  TimePicker,
+  deviceLock,
+  openSystemSettings,
   storage,
   secrets,
   // Linking assigns a tel: link to the location, where a test can neither see it nor make it fail.

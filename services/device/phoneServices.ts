@@ -1,14 +1,17 @@
 // The phone's real services.
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import type { Services } from '@/types/services';
 
 import { audio } from './audio';
+import { deviceLock } from './deviceLock';
 import { documents } from './documents';
 import { mediaCache } from './mediaCache';
 import { portableServices } from './portableServices';
+import { reminders } from './reminders';
 import { secrets } from './secrets';
 import { storage } from './storage';
+import { TimePicker } from './TimePicker';
 
 export const phoneServices = (apiUrl: string): Services => ({
   ...portableServices,
@@ -16,6 +19,10 @@ export const phoneServices = (apiUrl: string): Services => ({
   documents,
   audio,
   mediaCache,
+  reminders,
+  TimePicker,
+  deviceLock,
+  openSystemSettings: () => Linking.openSettings(),
   storage,
   secrets,
   focusOn: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),

@@ -7,7 +7,7 @@ import type { Services } from '@/types/services';
 
 import { cryptography } from './cryptography';
 import { haptics } from './haptics';
-import { onForeground, onOnline } from './signals';
+import { onBackground, onForeground, onInactive, onOnline } from './signals';
 
 export const portableServices = {
   fetch: (url, init) => fetch(url, init),
@@ -16,6 +16,8 @@ export const portableServices = {
   region: () => getLocales()[0].regionCode,
   onOnline,
   onForeground,
+  onInactive,
+  onBackground,
   haptics,
   openUrl: (url) => Linking.openURL(url),
   openPage: async (url) => void (await openBrowserAsync(url)),

@@ -1,5 +1,5 @@
 import { addNetworkStateListener } from 'expo-network';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import type { Signal } from '@/types/services';
 
@@ -8,7 +8,13 @@ export const onOnline: Signal = (listener) => {
   return () => subscription.remove();
 };
 
-export const onForeground: Signal = (listener) => {
-  const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
-  return () => subscription.remove();
-};
+const onAppState =
+  (wanted: AppStateStatus): Signal =>
+  (listener) => {
+    const subscription = AppState.addEventListener('change', (state) => state === wanted && listener());
+    return () => subscription.remove();
+  };
+
+export const onForeground = onAppState('active');
+export const onInactive = onAppState('inactive');
+export const onBackground = onAppState('background');

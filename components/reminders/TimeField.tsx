@@ -1,0 +1,43 @@
+// A time of day, written as the phone's language writes it. A tap opens the system's picker.
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '@/components/shell/ServicesContext';
+import { Icon } from '@/components/ui/Icon';
+import { Press } from '@/components/ui/Press';
+import { Text } from '@/components/ui/Text';
+import { useColors } from '@/components/ui/theme';
+import { radius, space } from '@/constants/spacing';
+import { formatTime } from '@/services/reminders/timeOfDay';
+import type { TimePickerProps } from '@/types/reminders';
+
+export function TimeField(field: Omit<TimePickerProps, 'onClose'>) {
+  const { TimePicker } = useServices();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Press
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={[styles.field, { backgroundColor: useColors().wash.green }]}
+      >
+        <Icon name="time-outline" ink="green" size={20} />
+        <Text variant="strong" ink="green" fill>
+          Every day at {formatTime(field.value)}
+        </Text>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} ink="green" size={18} />
+      </Press>
+      {isOpen && <TimePicker {...field} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.control,
+  },
+});

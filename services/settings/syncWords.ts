@@ -1,0 +1,54 @@
+// How syncing stands, and what signing out would cost, in plain words.
+import { isKind } from '@middlewater/core/records/kinds';
+
+import type { RecordStore } from '@/services/records/store';
+import type { SyncProgress } from '@/services/sync/sync';
+import { counted, formatDay, formatMoment } from '@/services/wording';
+
+type Status = SyncProgress & { pending: number; refused: number };
+
+export function describeSync({ pending, refused, problem, lastSyncedAt }: Status, needsCode: boolean) {
+  const waiting = pending > 0 && `${counted(pending, 'change')} waiting to sync`;
+  const unsettled = (title: string, detail: string) => ({
+    title: waiting || title,
+    detail,
+    isSettled: false,
+  });
+
+  if (needsCode)
+    return unsettled('Syncing is paused', 'Sign in again to carry on. Everything on this phone is safe.');
+  if (problem?.code === 'offline') {
+    return unsettled(
+      'No connection',
+      'All you save stays on this phone, and syncs when you are back online.',
+    );
+  }
+  if (problem) return unsettled("Couldn't sync just now", problem.message);
+  if (!lastSyncedAt) return unsettled('Bringing your history here', 'You can carry on meanwhile.');
+  const detail = `Last synced ${formatMoment(lastSyncedAt)}`;
+  if (waiting || refused > 0) return unsettled(`${counted(refused, 'change')} couldn't sync`, detail);
+  return { title: 'Everything is synced', detail, isSettled: true };
+}
+
+/** A line for each record that the server refused, with its reason. */
+export function describeRefusals(store: RecordStore) {
+  const lines = store.exchange.waiting().flatMap(({ kind, key, isRefused }) => {
+    if (!isRefused || !isKind(kind)) return [];
+    const name = kind === 'diary' ? `diary card for ${formatDay(key, 'full')}` : kind.replaceAll('-', ' ');
+    return `Your ${name}: ${store.get(kind, key)?.refusal ?? 'The deletion was refused.'}`;
+  });
+  return [...new Set(lines)].slice(0, 5).join('\n');
+}
+
+/** By convention, a local value that holds unsaved words has "draft" in its name. */
+export const countDrafts = (names: readonly string[]) =>
+  names.filter((name) => name.includes('draft')).length;
+
+/** Null when nothing would be lost. */
+export function describeLoss(unsynced: number, drafts: number) {
+  const losses = [
+    unsynced > 0 && counted(unsynced, 'change that has not synced', 'changes that have not synced'),
+    drafts > 0 && counted(drafts, 'unsaved draft'),
+  ].filter(Boolean);
+  return losses.length > 0 ? `Signing out now would lose ${losses.join(' and ')}.` : null;
+}
