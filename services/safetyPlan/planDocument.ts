@@ -6,14 +6,13 @@ import { html } from 'ghtml';
 
 import { howToUsePlan, planWords } from '@/content/safetyPlan';
 import { textLineLabel, type HelpNumbers } from '@/services/crisis/numbers';
+import { printedPage } from '@/services/printedPage';
 import { formatDay } from '@/services/wording';
 import type { SharedDocument } from '@/types/documents';
 
 import { fitToPage } from './fitToPage';
 
 const styles = `
-  @page { margin: 36pt; }
-  body { margin: 0; color: #000; font: 10pt/1.25 Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
   header { display: flex; align-items: baseline; justify-content: space-between; }
   h1 { margin: 0; font-size: 20pt; }
   p { margin: 2pt 0; }
@@ -44,28 +43,18 @@ export function planDocument(plan: SafetyPlan, numbers: HelpNumbers, today: Day)
         </ul>
       </section>`,
   );
-  const content = html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <title>Middlewater</title>
-        !${`<style>${styles}</style>`}
-      </head>
-      <body>
-        <header>
-          <h1>My safety plan</h1>
-          ${formatDay(today, 'full')}
-        </header>
-        <p>${howToUsePlan}</p>
-        <aside>
-          <p>${numbers.lineName} <b>${numbers.crisisLine}</b></p>
-          !${numbers.textLine && html`<p>Text line <b>${textLineLabel(numbers.textLine)}</b></p>`}
-          <p>${numbers.emergencyName} <b>${numbers.emergencyNumber}</b></p>
-        </aside>
-        <main style="font-size: ${points}pt; line-height: ${lineHeight}; column-count: ${columns}">
-          !${sections}
-        </main>
-      </body>
-    </html>`;
-  return { name: `Middlewater-page-${today}`, type: 'pdf', content };
+  const body = html`<header>
+      <h1>My safety plan</h1>
+      ${formatDay(today, 'full')}
+    </header>
+    <p>${howToUsePlan}</p>
+    <aside>
+      <p>${numbers.lineName} <b>${numbers.crisisLine}</b></p>
+      !${numbers.textLine && html`<p>Text line <b>${textLineLabel(numbers.textLine)}</b></p>`}
+      <p>${numbers.emergencyName} <b>${numbers.emergencyNumber}</b></p>
+    </aside>
+    <main style="font-size: ${points}pt; line-height: ${lineHeight}; column-count: ${columns}">
+      !${sections}
+    </main>`;
+  return { name: `Middlewater-page-${today}`, type: 'pdf', content: printedPage(styles, body) };
 }
