@@ -4,6 +4,8 @@
 export type AudioSource = string | number;
 
 export interface TrackStatus {
+  /** Seconds, on a clock that nobody can set. */
+  at: number;
   playing: boolean;
   /** Seconds into the file. A loop starts again from 0. */
   position: number;

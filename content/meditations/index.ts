@@ -1,7 +1,7 @@
 // The catalogue of guided sessions and soundscapes. `npm run audio:make` writes voice.json.
 import { isFreeMedia, type MediaId } from '@middlewater/core/media';
 
-import type { MeditationSession, Soundscape } from '@/types/meditation';
+import type { MeditationSession, MeditationText, Soundscape } from '@/types/meditation';
 
 import { bodyScan } from './body-scan';
 import { boxBreathing } from './box-breathing';
@@ -18,7 +18,15 @@ function served<Id extends MediaId>(id: Id) {
   return { id, audioPath: `/media/${id}`, isFree: isFreeMedia(id) };
 }
 
-export const meditations: MeditationSession[] = [
+const listed = (text: MeditationText): MeditationSession => ({
+  ...text,
+  ...served(text.id),
+  voice: voice[text.id],
+});
+
+export const crisisMeditation = listed(crisisResilience);
+
+export const meditations = [
   crisisResilience,
   dailyReset,
   quickBreathing,
@@ -28,7 +36,9 @@ export const meditations: MeditationSession[] = [
   lovingKindness,
   windingDown,
   boxBreathing,
-].map((session) => ({ ...session, ...served(session.id), voice: voice[session.id] }));
+].map(listed);
+
+export const findMeditation = (id: string) => meditations.find((session) => session.id === id);
 
 export const soundscapes: Soundscape[] = [
   { ...served('ocean'), title: 'Ocean', summary: 'Slow waves on a shingle shore.', icon: 'water-outline' },

@@ -12,8 +12,8 @@ function trackOf(player: AudioPlayer, onStatus: StatusListener): Track {
     ({ isBuffering, duration, didJustFinish, error }) => {
       // Android calls a player paused while it loads.
       if (isBuffering && !error) return;
-      // An event can wait in a queue, so these two are read afresh.
-      const present = { playing: !player.paused, position: player.currentTime };
+      // An event can wait in a queue, so these are read afresh.
+      const present = { at: performance.now() / 1000, playing: !player.paused, position: player.currentTime };
       onStatus({ ...present, duration, finished: didJustFinish, failed: !!error });
     },
   );

@@ -1,7 +1,7 @@
 // The sessions' and soundscapes' audio: which of it is on this phone, and fetching the rest once.
 import { mediaIds, type MediaId } from '@middlewater/core/media';
 
-import { meditations } from '@/content/meditations';
+import { findMeditation } from '@/content/meditations';
 import { hasCode } from '@/services/api/ApiError';
 import { ExplainedError } from '@/services/problems';
 import type { Session } from '@/services/session/session';
@@ -16,7 +16,7 @@ export function createLibrary(
 ) {
   /** A voice is named after its cue table, so that an update never seeks in an older recording. */
   async function nameOf(id: MediaId) {
-    const table = meditations.find((session) => session.id === id)?.voice;
+    const table = findMeditation(id)?.voice;
     const version = table ? `.${(await crypto.digest(JSON.stringify(table))).slice(0, 12)}` : '';
     // iOS picks the decoder by extension.
     return `${id}${version}.m4a`;

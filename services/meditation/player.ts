@@ -27,11 +27,10 @@ interface PlayerState {
 const settled = { downloaded: null, problem: null };
 
 export function createPlayer(
-  services: Pick<Services, 'audio' | 'mediaCache' | 'clock' | 'crypto'>,
+  { audio, mediaCache, clock, crypto }: Pick<Services, 'audio' | 'mediaCache' | 'clock' | 'crypto'>,
   library: Library,
   session: MeditationSession,
 ) {
-  const { audio, mediaCache, clock, crypto } = services;
   const state = createStore<PlayerState>(() => ({
     sitting: null,
     soundscape: null,
@@ -95,7 +94,7 @@ export function createPlayer(
     ]);
     if (signal.aborted) return;
     state.getState().sitting?.end();
-    const sitting = startSitting(services, {
+    const sitting = startSitting(audio, {
       timeline: buildTimeline(session, choices.minutes),
       sources: { loop, voice, bell },
       volumes: volumesFor(session, choices),
@@ -110,7 +109,6 @@ export function createPlayer(
 
   return {
     state,
-    session,
     changeSoundscape,
     /** Gives up a download, or a start that has not made a sound yet. */
     cancel,
@@ -122,6 +120,14 @@ export function createPlayer(
     /** Plays whatever is on the phone already. */
     startWithoutDownload: (choices: Choices, store: RecordStore | null) =>
       afterFetching([], (signal) => begin(choices, store, signal)),
+
+    /** Keeps it paused until the returned function is called, even when the phone resumes it after a call. */
+    hold() {
+      cancel();
+      const { sitting } = state.getState();
+      sitting?.pause();
+      return sitting?.state.subscribe(({ phase }) => phase === 'playing' && sitting.pause());
+    },
 
     stop() {
       cancel();

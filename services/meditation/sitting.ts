@@ -4,8 +4,7 @@ import { heardBetween, type LoopReading } from '@middlewater/core/listening';
 import { fadeAt, type Timeline } from '@middlewater/core/meditationTimeline';
 import { createStore } from 'zustand/vanilla';
 
-import type { AudioSource, Track, TrackStatus } from '@/types/audio';
-import type { Services } from '@/types/services';
+import type { AudioOutput, AudioSource, Track, TrackStatus } from '@/types/audio';
 
 import { createNarrator } from './narrator';
 
@@ -40,7 +39,7 @@ function tryToPlay(track: Track) {
   }
 }
 
-export function startSitting({ audio, clock }: Pick<Services, 'audio' | 'clock'>, plan: Plan) {
+export function startSitting(audio: AudioOutput, plan: Plan) {
   const { timeline, sources, onUnplayable } = plan;
   const state = createStore<SittingState>(() => ({ phase: 'paused', elapsed: 0 }));
   const isOver = () => state.getState().phase === 'over';
@@ -59,19 +58,19 @@ export function startSitting({ audio, clock }: Pick<Services, 'audio' | 'clock'>
           timeline,
         );
 
-  function follow({ playing, position, duration, failed }: TrackStatus) {
-    const reading = { at: clock.now().getTime() / 1000, position };
+  function follow({ playing, duration, failed, ...reading }: TrackStatus) {
     const heard = lastHeard ? heardBetween(lastHeard, reading, duration) : 0;
     lastHeard = playing ? reading : undefined;
     if (isOver()) return ringOut(playing, heard);
     if (failed) return onUnplayable('loop');
+    if (!playing && state.getState().phase === 'refused') return;
 
     const elapsed = Math.min(timeline.bellAt, state.getState().elapsed + heard);
     const isTime = elapsed === timeline.bellAt;
     moveTo(isTime ? 'over' : playing ? 'playing' : 'paused', elapsed);
     fade();
     if (isTime && !tryToPlay(bell)) end();
-    if (!isTime && playing) narrator?.follow(elapsed);
+    if (state.getState().phase === 'playing') narrator?.follow(elapsed);
   }
 
   /** The loop runs on in silence under the bell, or the phone would suspend the app half way through it. */

@@ -1,0 +1,1 @@
+export { MeditateScreen as default } from '@/components/meditate/MeditateScreen';

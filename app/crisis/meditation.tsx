@@ -1,0 +1,1 @@
+export { CrisisMeditationScreen as default } from '@/components/meditate/CrisisMeditationScreen';
