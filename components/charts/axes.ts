@@ -17,10 +17,10 @@ export interface Axis {
 }
 
 function measuredAxis(highest: number, unit: string): Axis {
-  const scale = scaleLinear([0, highest], [0, 1]).nice(5);
+  const scale = scaleLinear([0, highest], [0, 1]).nice(4);
   return {
     top: scale.invert(1),
-    ticks: scale.ticks(5).map(scale.tickFormat(5, highest < 1000 ? '~f' : '~s')),
+    ticks: scale.ticks(4).map((tick) => (tick < 1000 ? String(tick) : `${tick / 1000}k`)),
     joinsDays: true,
     describe: (reading) => `${reading}${unit}`,
     describeAverage: (average) => `Average ${averageWords(average, unit)}`,

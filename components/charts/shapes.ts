@@ -6,7 +6,7 @@ import { curveMonotoneX, line } from 'd3-shape';
 import { isDrawnByWeek, placesOfActs, type Series } from './series';
 
 /** Acts are marked in the band above the top line. */
-export const frame = { height: 176, top: 24, bottom: 166 };
+export const frame = { height: 178, top: 24, bottom: 169 };
 
 export const triangleAt = (x: number, y: number) => `M${x},${y - 4}l5,9h-10z`;
 

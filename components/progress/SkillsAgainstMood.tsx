@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { Meter } from '@/components/charts/Meter';
+import { useLoadedSince } from '@/components/diary/useLoadedSince';
 import { paywallFor, useAccess } from '@/components/premium/useAccess';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
@@ -55,7 +56,8 @@ function describe(difference: number | null) {
 }
 
 function Comparisons({ days }: { days: number }) {
-  const { entries, measures } = useDiaryDays(days);
+  const { range, entries, measures } = useDiaryDays(days);
+  if (!useLoadedSince(range.from)) return null;
   const moods = measures
     .filter(isMood)
     .map((mood) => ({ ...mood, ...skillsAgainstMood(entries, mood.valueIn) }));

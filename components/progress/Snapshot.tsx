@@ -5,6 +5,7 @@ import { averageOf, daysInAWeek } from '@middlewater/core/trends';
 import { StyleSheet } from 'react-native';
 
 import { Meter } from '@/components/charts/Meter';
+import { accentOf } from '@/components/diary/measureLook';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
@@ -14,7 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/spacing';
 import { averageWords } from '@/services/wording';
 
-import { accentOf, isMood } from './measures';
+import { isMood } from './measures';
 import { describeWeek } from './moodWords';
 import { NoRatings } from './NoRatings';
 import { useDiaryDays } from './useDiaryDays';

@@ -5,9 +5,10 @@ import { useState } from 'react';
 import { DayChart } from '@/components/charts/DayChart';
 import { SpanPicker } from '@/components/charts/SpanPicker';
 import { useSummary } from '@/components/data/useSummary';
-import { WholeHistory } from '@/components/data/WholeHistory';
+import { useLoadedSince } from '@/components/diary/useLoadedSince';
 import { useAccess } from '@/components/premium/useAccess';
 import { Card } from '@/components/ui/Card';
+import { Loading } from '@/components/ui/Loading';
 
 import { MeasurePicker } from './MeasurePicker';
 import { seriesOf } from './measures';
@@ -25,11 +26,12 @@ export function Trends({ measureId, onPick }: { measureId?: string; onPick: (id:
   // Premium can end while a long trend is on show.
   const days = isLocked(wanted) ? limits.freeTrendDays : wanted;
   const { range, entries, measures } = useDiaryDays(days);
+  const isLoaded = useLoadedSince(range.from);
   const measure = measures.find(({ id }) => id === measureId) ?? measures[0];
 
   if (hasNoCards || !measure) return <NoRatings title="No trends yet" />;
   return (
-    <WholeHistory>
+    <>
       <MeasurePicker measures={measures} chosen={measure.id} onPick={onPick} />
       <Card>
         <SpanPicker
@@ -37,10 +39,14 @@ export function Trends({ measureId, onPick }: { measureId?: string; onPick: (id:
           isLocked={isLocked}
           onChange={(span) => ifAllowed({ type: 'trend', days: span }, () => setWanted(span))}
         />
-        <DayChart series={seriesOf(measure, range, entries)} />
+        {isLoaded ? (
+          <DayChart series={seriesOf(measure, range, entries)} />
+        ) : (
+          <Loading label="Opening your history…" />
+        )}
       </Card>
       {/* A week can never have five days on each side. */}
       <SkillsAgainstMood days={Math.max(days, month)} />
-    </WholeHistory>
+    </>
   );
 }

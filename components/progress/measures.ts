@@ -7,11 +7,7 @@ import { byDay, type Readings } from '@middlewater/core/trends';
 
 import { amountAxis, axisOutOf, yesNoAxis } from '@/components/charts/axes';
 import type { Series } from '@/components/charts/series';
-import { emotionAccents, type Accent } from '@/constants/colors';
-
-const accents: Partial<Record<string, Accent>> = emotionAccents;
-
-export const accentOf = ({ id, group }: Measure) => accents[id] ?? (group === 'urge' ? 'clay' : 'blue');
+import { accentOf } from '@/components/diary/measureLook';
 
 /** The five emotions, and those of the person's own that are rated the same way. */
 export const isMood = ({ group, type }: Measure) => group === 'emotion' && type === 'scale';

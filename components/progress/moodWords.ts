@@ -10,7 +10,7 @@ interface Mood {
 const daysForAPattern = 3;
 
 /** Null when the difference is too small to mean much. */
-export function directionOf(difference: number) {
+function directionOf(difference: number) {
   const size = Number(Math.abs(difference).toFixed(1));
   if (size < 0.5) return null;
   return `${size < 1.5 ? 'a little ' : ''}${difference > 0 ? 'higher' : 'lower'}`;

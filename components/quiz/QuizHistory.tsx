@@ -12,8 +12,9 @@ import { SpanPicker } from '@/components/charts/SpanPicker';
 import { useRecords } from '@/components/data/useRecords';
 import { useSummary } from '@/components/data/useSummary';
 import { useToday } from '@/components/data/useToday';
-import { WholeHistory } from '@/components/data/WholeHistory';
+import { useLoadedSince } from '@/components/diary/useLoadedSince';
 import { Card } from '@/components/ui/Card';
+import { Loading } from '@/components/ui/Loading';
 import { Section } from '@/components/ui/Section';
 import { moduleAccents } from '@/constants/colors';
 import { modules } from '@/content/modules';
@@ -25,6 +26,7 @@ export function QuizHistory() {
   const [days, setDays] = useState(quizzes > daysInAWeek ? 30 : daysInAWeek);
   const range = lastDays(days, useToday());
   const attempts = useRecords('quiz-attempts', range).map(({ data }) => data);
+  if (!useLoadedSince(range.from)) return <Loading label="Opening your scores…" />;
   const series: Series = {
     label: 'Score',
     accent: 'green',
@@ -34,7 +36,7 @@ export function QuizHistory() {
     gap: 'No quiz',
   };
   return (
-    <WholeHistory>
+    <>
       <Section title="Your scores" hint={`${counted(quizzes, 'quiz', 'quizzes')} so far.`}>
         <Card>
           <SpanPicker days={days} onChange={setDays} />
@@ -54,6 +56,6 @@ export function QuizHistory() {
           ))}
         </Card>
       </Section>
-    </WholeHistory>
+    </>
   );
 }
