@@ -34,7 +34,7 @@ export function Segments<Value>({ label: name, options, value: chosen, onChange 
           ]}
         >
           {locked && <Icon name="lock-closed" size={12} />}
-          <Text variant="label" ink={value === chosen ? 'text' : 'muted'} maxFontSizeMultiplier={1.5}>
+          <Text variant="label" ink={value === chosen ? 'text' : 'muted'} maxFontSizeMultiplier={1.3}>
             {label}
           </Text>
         </Press>

@@ -26,7 +26,7 @@ interface Props extends Pick<ViewProps, 'children' | 'style'> {
 }
 
 export function SliderTrack({ label, lastStop, stop, reading, onChange, ...rest }: Props) {
-  const [width, setWidth] = useState(0);
+  const [track, setTrack] = useState<View | null>(null);
 
   function moveTo(wanted: number) {
     const next = Math.max(0, Math.min(lastStop, wanted));
@@ -38,7 +38,9 @@ export function SliderTrack({ label, lastStop, stop, reading, onChange, ...rest 
     else if (/^\d$/.test(command) && Number(command) <= lastStop) moveTo(Number(command));
   }
   function follow({ x }: { x: number }) {
-    if (width > 0) moveTo(Math.floor((x / width) * (lastStop + 1)));
+    // Measured at the touch, since a layout event can come after the first tap on a busy screen.
+    const width = track?.getBoundingClientRect().width;
+    if (width) moveTo(Math.floor((x / width) * (lastStop + 1)));
   }
   // Only a tap or a sideways drag counts, so scrolling past a slider never moves it.
   const gesture = Gesture.Race(
@@ -55,6 +57,7 @@ export function SliderTrack({ label, lastStop, stop, reading, onChange, ...rest 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
+        ref={setTrack}
         accessible
         // iOS makes a view adjustable only by this name. With role="slider", VoiceOver's swipes do nothing.
         accessibilityRole="adjustable"
@@ -66,7 +69,6 @@ export function SliderTrack({ label, lastStop, stop, reading, onChange, ...rest 
         aria-valuetext={reading}
         accessibilityActions={actions}
         onAccessibilityAction={(event) => obey(event.nativeEvent.actionName)}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         {...keyboard}
         {...rest}
       />
