@@ -10,7 +10,11 @@ const groups = 15;
 
 type Digest = (text: string) => Promise<string>;
 type Answered = Pick<QuizAttempt, 'questionIds' | 'answers'>;
-type FindQuestion = (id: string) => { module: ModuleId; correctIndex: number } | undefined;
+interface Question {
+  module: ModuleId;
+  correctIndex: number;
+}
+type FindQuestion<Found = Question> = (id: string) => Found | undefined;
 
 async function shuffle(ids: readonly string[], seed: string, digest: Digest) {
   const hashed = await Promise.all(ids.map(async (id) => ({ id, hash: await digest(`${seed} ${id}`) })));
@@ -25,19 +29,22 @@ export async function pickQuestions(bank: readonly string[], userId: string, dat
 }
 
 /** A question that only a newer app knows is left out. */
-const mark = ({ questionIds, answers }: Answered, find: FindQuestion) =>
+export const markAnswers = <Found extends Question>(
+  { questionIds, answers }: Answered,
+  find: FindQuestion<Found>,
+) =>
   questionIds.flatMap((id, place) => {
     const question = find(id);
-    return question ? { module: question.module, isRight: answers[place] === question.correctIndex } : [];
+    return question ? { question, isRight: answers[place] === question.correctIndex } : [];
   });
 
 export const scoreOf = (answered: Answered, find: FindQuestion) =>
-  mark(answered, find).filter(({ isRight }) => isRight).length;
+  markAnswers(answered, find).filter(({ isRight }) => isRight).length;
 
 export function strengthByModule(attempts: readonly Answered[], find: FindQuestion) {
-  const marks = attempts.flatMap((attempt) => mark(attempt, find));
+  const marks = attempts.flatMap((attempt) => markAnswers(attempt, find));
   return moduleIds.map((module) => {
-    const asked = marks.filter((one) => one.module === module);
+    const asked = marks.filter(({ question }) => question.module === module);
     return { module, asked: asked.length, right: asked.filter(({ isRight }) => isRight).length };
   });
 }

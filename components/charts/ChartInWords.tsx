@@ -17,10 +17,10 @@ export function ChartInWords({ series }: { series: Series }) {
       <Text variant="small" centred>
         {describeDays(series)}.
       </Text>
-      <Button look="quiet" icon="list-outline" label="Show as a list" onPress={() => setListed(true)} />
+      <Button look="quiet" label="Show as a list" onPress={() => setListed(true)} />
       <Sheet open={listed} title={series.label} onClose={() => setListed(false)}>
         <Rows series={series} />
-        <Button look="soft" label="Done" onPress={() => setListed(false)} />
+        <Button look="soft" label="Back to the chart" onPress={() => setListed(false)} />
       </Sheet>
     </Column>
   );

@@ -3,17 +3,13 @@ import { dayNumber, type Day } from '@middlewater/core/days';
 import { useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column } from '@/components/ui/Layout';
 import { SliderTrack } from '@/components/ui/SliderTrack';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/spacing';
 import { formatDay } from '@/services/wording';
 
 import { DayLabels, ValueLabels } from './AxisLabels';
-import { ChartInWords } from './ChartInWords';
-import { Legend } from './Legend';
 import { Plot } from './Plot';
 import { dayAt, isDrawnByWeek, readingAt, type Series } from './series';
 
@@ -36,47 +32,42 @@ export function DayChart({ series }: { series: Series }) {
   }
 
   return (
-    <Column>
-      <View>
-        <View style={styles.readout}>
-          <View accessible style={styles.reading}>
-            <Text variant="small" ink="muted">
-              {dateAt(place)}
-            </Text>
-            <Text variant="heading">{readingAt(series, place)}</Text>
-          </View>
-          <IconButton
-            icon="chevron-back"
-            label="Day before"
-            disabled={place === 0}
-            onPress={() => step(place - 1)}
-          />
-          <IconButton
-            icon="chevron-forward"
-            label="Day after"
-            disabled={place === last}
-            onPress={() => step(place + 1)}
-          />
+    <View>
+      <View style={styles.readout}>
+        <View accessible style={styles.reading}>
+          <Text variant="small" ink="muted">
+            {dateAt(place)}
+          </Text>
+          <Text variant="heading">{readingAt(series, place)}</Text>
         </View>
-        <View style={styles.chart}>
-          <ValueLabels ticks={series.axis.ticks} />
-          <SliderTrack
-            label={`${series.label} by day`}
-            lastStop={last}
-            stop={place}
-            reading={wordsAt(place)}
-            onChange={read}
-            style={styles.track}
-          >
-            <Plot series={series} place={place} />
-            <DayLabels {...range} />
-          </SliderTrack>
-        </View>
-        <Legend series={series} />
+        <IconButton
+          icon="chevron-back"
+          label="Day before"
+          disabled={place === 0}
+          onPress={() => step(place - 1)}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label="Day after"
+          disabled={place === last}
+          onPress={() => step(place + 1)}
+        />
       </View>
-      <Divider />
-      <ChartInWords series={series} />
-    </Column>
+      <View style={styles.chart}>
+        <ValueLabels ticks={series.axis.ticks} />
+        <SliderTrack
+          label={`${series.label} by day`}
+          lastStop={last}
+          stop={place}
+          reading={wordsAt(place)}
+          onChange={read}
+          style={styles.track}
+        >
+          <Plot series={series} place={place} />
+          <DayLabels {...range} />
+        </SliderTrack>
+      </View>
+    </View>
   );
 }
 

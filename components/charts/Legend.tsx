@@ -16,7 +16,7 @@ export function Legend({ series }: { series: Series }) {
   return (
     <Inline wrap centred aria-hidden>
       <Key
-        label={`${series.label} each day`}
+        label={isDrawnByWeek(series) ? 'Each day' : series.label}
         d="M8,8h0.01"
         stroke={stroke}
         {...dayDotOf(series)}

@@ -1,10 +1,11 @@
 // One labelled bar. A few of them, stacked, make a bar chart that is its own text equivalent.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Column, Inline } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/Progress';
 import { Text } from '@/components/ui/Text';
 import type { Accent } from '@/constants/colors';
+import { space } from '@/constants/spacing';
 
 interface Props {
   label: string;
@@ -18,15 +19,17 @@ interface Props {
 export function Meter({ label, reading, ...bar }: Props) {
   return (
     <Column gap="xs">
-      <Inline wrap spread aria-hidden style={styles.words}>
+      <View aria-hidden style={styles.words}>
         <Text variant="label">{label}</Text>
         <Text variant="small" ink="muted">
           {reading}
         </Text>
-      </Inline>
+      </View>
       <ProgressBar label={`${label}: ${reading}`} {...bar} />
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ words: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  words: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+});

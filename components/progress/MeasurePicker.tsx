@@ -3,11 +3,10 @@ import type { Measure } from '@middlewater/core/diaryMeasures';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
+import { accentOf } from '@/components/diary/measureLook';
 import { Chip } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/Layout';
 import { size, space } from '@/constants/spacing';
-
-import { accentOf } from './measures';
 
 interface Props {
   measures: readonly Measure[];

@@ -20,7 +20,7 @@ function lookOf({ kind, module, needed }: Goal): { title: string; icon: IconName
   if (kind === 'firstMastery')
     return { title: 'A skill mastered', icon: 'ribbon-outline', unit: 'practices of one skill' };
   if (kind === 'quiz10') return { title: 'Ten quizzes', icon: 'bulb-outline', unit: 'quizzes' };
-  return { title: `A ${needed}-day streak`, icon: 'footsteps-outline', unit: 'days at your best' };
+  return { title: `A ${needed}-day streak`, icon: 'footsteps-outline', unit: 'days in a row' };
 }
 
 export function MilestoneRow({ goal, reachedOn }: { goal: Goal; reachedOn?: Day }) {

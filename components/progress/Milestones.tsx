@@ -1,4 +1,4 @@
-// The latest milestones and the nearest one still ahead, with all of them a tap away.
+// The latest milestones and the nearest still ahead, with all of them a tap away.
 import { wallTime } from '@middlewater/core/days';
 import { goalsOf, isAboutStreaks } from '@middlewater/core/milestones';
 import { milestoneName } from '@middlewater/core/records/kinds';
@@ -37,7 +37,9 @@ export function Milestones() {
     }));
   const reached = all.filter(({ day }) => day).sort((one, other) => other.day.localeCompare(one.day));
   const ahead = all.filter(({ day }) => !day).sort((one, other) => other.nearness - one.nearness);
-  const few = [...reached.slice(0, shownAtFirst - 1), ...ahead].slice(0, shownAtFirst);
+  const laterStreaks = ahead.filter(({ goal }) => isAboutStreaks(goal)).slice(1);
+  const next = ahead.filter((one) => !laterStreaks.includes(one));
+  const few = [...reached.slice(0, shownAtFirst - 1), ...next].slice(0, shownAtFirst);
 
   return (
     <Section

@@ -17,7 +17,7 @@ const closingLines = {
   Overview: 'Numbers tell only part of a week.',
   Trends: 'A trend is a pattern, not a cause.',
   Skills: 'What you have practised stays yours.',
-  Quiz: 'A miss can teach as much as a hit.',
+  Quiz: 'A score is only a guide to what to read next.',
 };
 type View = keyof typeof closingLines;
 const views = (Object.keys(closingLines) as View[]).map((view) => ({ value: view, label: view }));

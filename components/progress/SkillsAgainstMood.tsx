@@ -20,7 +20,7 @@ import { isMood } from './measures';
 import { useDiaryDays } from './useDiaryDays';
 
 const feature = { type: 'skillsAgainstMood' } as const;
-const tooFew = `This needs at least ${daysOnEachSide} rated days with skills and ${daysOnEachSide} without.`;
+const enoughDays = `at least ${daysOnEachSide} rated days with skills and ${daysOnEachSide} without`;
 
 export function SkillsAgainstMood({ days }: { days: number }) {
   if (useAccess().may(feature)) {
@@ -37,7 +37,7 @@ export function SkillsAgainstMood({ days }: { days: number }) {
     <RowGroup>
       <Row
         locked
-        icon="git-compare-outline"
+        icon="bar-chart-outline"
         accent="violet"
         title="Skills and mood"
         subtitle="How days with skills compare with days without."
@@ -47,42 +47,44 @@ export function SkillsAgainstMood({ days }: { days: number }) {
   );
 }
 
-function describe(difference: number | null) {
-  if (difference === null) return tooFew;
-  const size = Math.abs(difference).toFixed(1);
-  return size === '0.0'
-    ? 'About the same'
-    : `About ${size} ${difference > 0 ? 'higher' : 'lower'} on days with skills`;
+/** From the figures as they are shown, so that the three always agree. */
+function describe(withSkills: Average, without: Average) {
+  const gap = Number(withSkills.mean.toFixed(1)) - Number(without.mean.toFixed(1));
+  if (gap === 0) return 'About the same';
+  return `About ${Math.abs(gap).toFixed(1)} ${gap > 0 ? 'higher' : 'lower'} on days with skills`;
 }
 
 function Comparisons({ days }: { days: number }) {
   const { range, entries, measures } = useDiaryDays(days);
   if (!useLoadedSince(range.from)) return null;
-  const moods = measures
-    .filter(isMood)
-    .map((mood) => ({ ...mood, ...skillsAgainstMood(entries, mood.valueIn) }));
-  if (moods.every(({ difference }) => difference === null)) {
+  const moods = measures.filter(isMood);
+  const compared = moods.flatMap((mood) => {
+    const { withSkills, without, difference } = skillsAgainstMood(entries, mood.valueIn);
+    return withSkills && without && difference !== null ? { ...mood, withSkills, without } : [];
+  });
+  if (compared.length === 0) {
     return (
       <EmptyState
-        icon="git-compare-outline"
+        icon="bar-chart-outline"
         accent="violet"
         title="Too few days to compare"
-        message={tooFew}
+        message={`This needs ${enoughDays}.`}
       />
     );
   }
   return (
     <RowGroup>
-      {moods.map(({ id, label, withSkills, without, difference }) => (
-        <Row key={id} title={label} subtitle={describe(difference)}>
-          {difference !== null && withSkills && without && (
-            <Column gap="sm" style={styles.sides}>
-              <Side label="With skills" average={withSkills} accent="green" />
-              <Side label="Without" average={without} accent="muted" />
-            </Column>
-          )}
+      {compared.map(({ id, label, withSkills, without }) => (
+        <Row key={id} title={label} subtitle={describe(withSkills, without)}>
+          <Column style={styles.sides}>
+            <Side label="With skills" average={withSkills} accent="green" />
+            <Side label="Without" average={without} accent="muted" />
+          </Column>
         </Row>
       ))}
+      {compared.length < moods.length && (
+        <Row title="Other feelings" subtitle={`Each needs ${enoughDays}.`} />
+      )}
     </RowGroup>
   );
 }

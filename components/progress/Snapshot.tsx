@@ -2,7 +2,7 @@
 import { shiftDay } from '@middlewater/core/days';
 import { highestRating } from '@middlewater/core/diaryCard';
 import { averageOf, daysInAWeek } from '@middlewater/core/trends';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Meter } from '@/components/charts/Meter';
 import { accentOf } from '@/components/diary/measureLook';
@@ -37,7 +37,7 @@ export function Snapshot({ onShowTrend }: { onShowTrend: (measureId: string) => 
       {moods.some(({ now }) => now) ? (
         <Card>
           <Text>{describeWeek(moods)}</Text>
-          <Column gap="xxs">
+          <View>
             {moods.map(({ now, ...mood }) => {
               const reading = now ? averageWords(now) : 'Not rated';
               return (
@@ -59,7 +59,7 @@ export function Snapshot({ onShowTrend }: { onShowTrend: (measureId: string) => 
                 </Press>
               );
             })}
-          </Column>
+          </View>
         </Card>
       ) : (
         <NoRatings title="No feelings rated this week" />
@@ -68,4 +68,6 @@ export function Snapshot({ onShowTrend }: { onShowTrend: (measureId: string) => 
   );
 }
 
-const styles = StyleSheet.create({ mood: { flexDirection: 'row', alignItems: 'center', gap: space.md } });
+const styles = StyleSheet.create({
+  mood: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+});

@@ -2,13 +2,9 @@
 import { limits } from '@middlewater/core/limits';
 import { useState } from 'react';
 
-import { DayChart } from '@/components/charts/DayChart';
-import { SpanPicker } from '@/components/charts/SpanPicker';
+import { ChartCard } from '@/components/charts/ChartCard';
 import { useSummary } from '@/components/data/useSummary';
-import { useLoadedSince } from '@/components/diary/useLoadedSince';
 import { useAccess } from '@/components/premium/useAccess';
-import { Card } from '@/components/ui/Card';
-import { Loading } from '@/components/ui/Loading';
 
 import { MeasurePicker } from './MeasurePicker';
 import { seriesOf } from './measures';
@@ -26,25 +22,17 @@ export function Trends({ measureId, onPick }: { measureId?: string; onPick: (id:
   // Premium can end while a long trend is on show.
   const days = isLocked(wanted) ? limits.freeTrendDays : wanted;
   const { range, entries, measures } = useDiaryDays(days);
-  const isLoaded = useLoadedSince(range.from);
   const measure = measures.find(({ id }) => id === measureId) ?? measures[0];
 
   if (hasNoCards || !measure) return <NoRatings title="No trends yet" />;
   return (
     <>
       <MeasurePicker measures={measures} chosen={measure.id} onPick={onPick} />
-      <Card>
-        <SpanPicker
-          days={days}
-          isLocked={isLocked}
-          onChange={(span) => ifAllowed({ type: 'trend', days: span }, () => setWanted(span))}
-        />
-        {isLoaded ? (
-          <DayChart series={seriesOf(measure, range, entries)} />
-        ) : (
-          <Loading label="Opening your history…" />
-        )}
-      </Card>
+      <ChartCard
+        series={seriesOf(measure, range, entries)}
+        isLocked={isLocked}
+        onSpan={(span) => ifAllowed({ type: 'trend', days: span }, () => setWanted(span))}
+      />
       {/* A week can never have five days on each side. */}
       <SkillsAgainstMood days={Math.max(days, month)} />
     </>

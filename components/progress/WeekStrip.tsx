@@ -35,7 +35,7 @@ export function WeekStrip() {
         </View>
         <Text variant="small" ink="muted" centred>
           {active.length > 0
-            ? `You made time for yourself on ${active.length} of the last 7 days.`
+            ? `You made time on ${active.length} of the last 7 days.`
             : 'A diary card, a practice or a minute of meditation ticks a day.'}
         </Text>
       </Card>

@@ -1,11 +1,9 @@
-// One question. Its explanation then stands above it, where even a small phone shows it without scrolling.
+// One question. Once it is answered, the explanation takes the options' place.
 import { questionsADay } from '@middlewater/core/quiz';
 
 import { useRecordStore } from '@/components/data/useRecordStore';
 import { useServices } from '@/components/shell/ServicesContext';
 import { Button } from '@/components/ui/Button';
-import { Heading } from '@/components/ui/Heading';
-import { Column } from '@/components/ui/Layout';
 import { Problem } from '@/components/ui/Notice';
 import { StepBar } from '@/components/ui/Progress';
 import { Screen } from '@/components/ui/Screen';
@@ -46,8 +44,9 @@ export function QuestionStep({ round, question, isPractice, onChange }: Props) {
 
   return (
     <Screen
-      title={isPractice ? 'Practice round' : 'Daily quiz'}
-      subtitle={isPractice ? "This won't change your score." : undefined}
+      title={`Question ${round.at + 1} of ${questionsADay}`}
+      subtitle={isPractice ? "Practice round. It won't change your score." : undefined}
+      above={<StepBar step={round.at + 1} of={questionsADay} />}
       step={round.at + round.answers.length}
       footer={
         <>
@@ -62,13 +61,14 @@ export function QuestionStep({ round, question, isPractice, onChange }: Props) {
         </>
       }
     >
-      <StepBar step={round.at + 1} of={questionsADay} />
-      {isAnswered && <Explanation question={question} given={given} />}
-      <Column gap="xs">
-        <Heading takesFocus={!isAnswered}>{`Question ${round.at + 1} of ${questionsADay}`}</Heading>
-        <Text variant={isAnswered ? 'body' : 'lead'}>{question.scenario}</Text>
-      </Column>
-      {!isAnswered && <Options options={question.options} onChoose={answer} />}
+      <Text variant={isAnswered ? 'small' : 'lead'} ink={isAnswered ? 'muted' : 'text'}>
+        {question.scenario}
+      </Text>
+      {isAnswered ? (
+        <Explanation question={question} given={given} />
+      ) : (
+        <Options options={question.options} onChoose={answer} />
+      )}
     </Screen>
   );
 }

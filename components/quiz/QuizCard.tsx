@@ -11,7 +11,7 @@ import { useRound } from './useRound';
 function standing(score: number | undefined, answered = 0) {
   if (score !== undefined) return `Done: ${score} of ${questionsADay}. Look back, or practise.`;
   if (answered > 0) return `${answered} of ${questionsADay} answered. Carry on when you like.`;
-  return 'Five everyday situations, in a few minutes.';
+  return 'Five everyday situations.';
 }
 
 export function QuizCard() {

@@ -5,16 +5,14 @@ import { byDay, daysInAWeek } from '@middlewater/core/trends';
 import { useState } from 'react';
 
 import { axisOutOf } from '@/components/charts/axes';
-import { DayChart } from '@/components/charts/DayChart';
+import { ChartCard } from '@/components/charts/ChartCard';
 import { Meter } from '@/components/charts/Meter';
 import type { Series } from '@/components/charts/series';
-import { SpanPicker } from '@/components/charts/SpanPicker';
 import { useRecords } from '@/components/data/useRecords';
 import { useSummary } from '@/components/data/useSummary';
 import { useToday } from '@/components/data/useToday';
 import { useLoadedSince } from '@/components/diary/useLoadedSince';
 import { Card } from '@/components/ui/Card';
-import { Loading } from '@/components/ui/Loading';
 import { Section } from '@/components/ui/Section';
 import { moduleAccents } from '@/constants/colors';
 import { modules } from '@/content/modules';
@@ -26,7 +24,7 @@ export function QuizHistory() {
   const [days, setDays] = useState(quizzes > daysInAWeek ? 30 : daysInAWeek);
   const range = lastDays(days, useToday());
   const attempts = useRecords('quiz-attempts', range).map(({ data }) => data);
-  if (!useLoadedSince(range.from)) return <Loading label="Opening your scores…" />;
+  const isLoaded = useLoadedSince(range.from);
   const series: Series = {
     label: 'Score',
     accent: 'green',
@@ -38,24 +36,23 @@ export function QuizHistory() {
   return (
     <>
       <Section title="Your scores" hint={`${counted(quizzes, 'quiz', 'quizzes')} so far.`}>
-        <Card>
-          <SpanPicker days={days} onChange={setDays} />
-          <DayChart series={series} />
-        </Card>
+        <ChartCard series={series} onSpan={setDays} />
       </Section>
-      <Section title="Strength by module" hint={`Right answers in the last ${days} days.`}>
-        <Card>
-          {strengthByModule(attempts, findQuestion).map(({ module, asked, right }) => (
-            <Meter
-              key={module}
-              label={modules[module].title}
-              reading={asked > 0 ? `${right} of ${asked}` : 'None asked'}
-              fraction={asked > 0 ? right / asked : 0}
-              accent={moduleAccents[module]}
-            />
-          ))}
-        </Card>
-      </Section>
+      {isLoaded && (
+        <Section title="Strength by module" hint={`Right answers in the last ${days} days.`}>
+          <Card>
+            {strengthByModule(attempts, findQuestion).map(({ module, asked, right }) => (
+              <Meter
+                key={module}
+                label={modules[module].title}
+                reading={asked > 0 ? `${right} of ${asked}` : 'None asked'}
+                fraction={asked > 0 ? right / asked : 0}
+                accent={moduleAccents[module]}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
     </>
   );
 }

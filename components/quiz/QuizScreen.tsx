@@ -6,6 +6,7 @@ import { useToday } from '@/components/data/useToday';
 import { useServices } from '@/components/shell/ServicesContext';
 import { Button } from '@/components/ui/Button';
 import { Loading } from '@/components/ui/Loading';
+import { goBack } from '@/components/ui/navigation';
 import { Problem } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useAction } from '@/components/ui/useAction';
@@ -37,22 +38,31 @@ export function QuizScreen() {
     const isPractice = !!scored && scored.id !== round.id;
     return <QuestionStep round={round} question={question} isPractice={isPractice} onChange={setRound} />;
   }
-  const next =
-    date === today ? (
-      <Button label={scored ? 'Practise again' : 'Try again'} busy={start.busy} onPress={() => start.run()} />
-    ) : (
-      <Button label="Go to today's quiz" onPress={() => setDate(today)} />
+  if (!scored) {
+    return (
+      <Screen title="Daily quiz">
+        {!start.problem && <Loading label="Choosing your questions…" />}
+        <Problem message={start.problem}>
+          <Button label="Try again" onPress={() => start.run()} />
+        </Problem>
+      </Screen>
     );
+  }
   return (
     <Screen
       title="Daily quiz"
-      subtitle={scored && formatDay(date, 'long')}
-      footer={(scored || start.problem) && next}
+      subtitle={formatDay(date, 'long')}
+      footer={<Button label="Done" onPress={goBack} />}
     >
-      <Problem message={start.problem} />
-      {scored && <ScoreCard scored={scored} practice={round?.id === scored.id ? undefined : round} />}
-      {scored && <QuizHistory />}
-      {!scored && !start.problem && <Loading label="Choosing your questions…" />}
+      <ScoreCard scored={scored} practice={round?.id === scored.id ? undefined : round}>
+        <Problem message={start.problem} />
+        {date === today ? (
+          <Button look="soft" label="Practise again" busy={start.busy} onPress={() => start.run()} />
+        ) : (
+          <Button look="soft" label="Go to today's quiz" onPress={() => setDate(today)} />
+        )}
+      </ScoreCard>
+      <QuizHistory />
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ export function Review({ marked }: { marked: readonly { question: QuizQuestion; 
             </Text>
           </Card>
         ))}
-        <Button look="soft" label="Done" onPress={() => setOpen(false)} />
+        <Button look="soft" label="Back to your score" onPress={() => setOpen(false)} />
       </Sheet>
     </>
   );

@@ -1,6 +1,7 @@
 // The day's score, or a practice round's beside it.
-import { questionsADay, scoreOf } from '@middlewater/core/quiz';
+import { markAnswers, questionsADay, scoreOf } from '@middlewater/core/quiz';
 import type { QuizAttempt } from '@middlewater/core/records/activity';
+import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
@@ -19,13 +20,16 @@ function remark(score: number) {
     : 'These take time. Each explanation is practice too.';
 }
 
-export function ScoreCard({ scored, practice }: { scored: QuizAttempt; practice?: Round }) {
-  const { questionIds, answers } = practice ?? scored;
+interface Props {
+  scored: QuizAttempt;
+  practice?: Round;
+  /** What to do next. */
+  children: ReactNode;
+}
+
+export function ScoreCard({ scored, practice, children }: Props) {
   const score = practice ? scoreOf(practice, findQuestion) : scored.score;
-  const marked = questionIds.flatMap((id, place) => {
-    const question = findQuestion(id);
-    return question ? { question, isRight: answers[place] === question.correctIndex } : [];
-  });
+  const marked = markAnswers(practice ?? scored, findQuestion);
   return (
     <Card accent="green">
       <Column centred gap="sm">
@@ -48,8 +52,9 @@ export function ScoreCard({ scored, practice }: { scored: QuizAttempt; practice?
             ? `Your score for the day stays ${scored.score} of ${questionsADay}.`
             : `${remark(score)} Another go is practice only.`}
         </Text>
-        {marked.length > 0 && <Review marked={marked} />}
       </Column>
+      {children}
+      {marked.length > 0 && <Review marked={marked} />}
     </Card>
   );
 }
