@@ -2,7 +2,7 @@
 import { wallTime } from '@middlewater/core/days';
 import { goalsOf, isAboutStreaks } from '@middlewater/core/milestones';
 import { milestoneName } from '@middlewater/core/records/kinds';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { useClockReading } from '@/components/data/useClockReading';
 import { useProfile } from '@/components/data/useProfile';
@@ -18,7 +18,8 @@ import { MilestoneRow } from './MilestoneRow';
 const shownAtFirst = 3;
 
 export function Milestones() {
-  const summary = useSummary();
+  // They stand below the fold, so the tab is painted without them first.
+  const summary = useDeferredValue(useSummary(), null);
   const records = useRecords('milestones');
   const { hideStreak } = useProfile();
   const timeZone = useClockReading((clock) => clock.timeZone());

@@ -1,6 +1,6 @@
 // One thing from the diary card over time, and skills against mood.
 import { limits } from '@middlewater/core/limits';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { ChartCard } from '@/components/charts/ChartCard';
 import { useSummary } from '@/components/data/useSummary';
@@ -23,6 +23,8 @@ export function Trends({ measureId, onPick }: { measureId?: string; onPick: (id:
   const days = isLocked(wanted) ? limits.freeTrendDays : wanted;
   const { range, entries, measures } = useDiaryDays(days);
   const measure = measures.find(({ id }) => id === measureId) ?? measures[0];
+  // A week can never have five days on each side. The chart is painted first.
+  const comparedDays = useDeferredValue<number | null>(Math.max(days, month), null);
 
   if (hasNoCards || !measure) return <NoRatings title="No trends yet" />;
   return (
@@ -33,8 +35,7 @@ export function Trends({ measureId, onPick }: { measureId?: string; onPick: (id:
         isLocked={isLocked}
         onSpan={(span) => ifAllowed({ type: 'trend', days: span }, () => setWanted(span))}
       />
-      {/* A week can never have five days on each side. */}
-      <SkillsAgainstMood days={Math.max(days, month)} />
+      {comparedDays && <SkillsAgainstMood days={comparedDays} />}
     </>
   );
 }
