@@ -30,6 +30,20 @@ function nameOf(date: Day, today: Day) {
 
 export function Editor({ date }: { date: Day }) {
   const today = useToday();
+  return (
+    <Screen
+      title={`${nameOf(date, today)}'s card`}
+      subtitle={formatDay(date, 'full')}
+      footer={<SaveButton date={date} />}
+    >
+      {date === today && <YesterdayOffer today={today} />}
+      {date < today && <LookBackOffers from={date} to={date} />}
+      <CardForm date={date} />
+    </Screen>
+  );
+}
+
+function CardForm({ date }: { date: Day }) {
   const { saved, draft, card, change } = useCard(date);
   const measures = useMeasures(saved ? [saved.data, card] : [card]);
   // A notice that came with the first answer would move the sliders under the person's thumb.
@@ -37,12 +51,7 @@ export function Editor({ date }: { date: Day }) {
   if (isResumed && !draft) setResumed(false);
 
   return (
-    <Screen
-      title={`${nameOf(date, today)}'s card`}
-      subtitle={formatDay(date, 'full')}
-      footer={<SaveButton date={date} draft={draft} />}
-    >
-      {date === today && <YesterdayOffer today={today} />}
+    <>
       {saved && <SyncTrouble entry={saved} />}
       {isResumed && (
         <Notice
@@ -53,7 +62,7 @@ export function Editor({ date }: { date: Day }) {
           <DiscardDraft date={date} />
         </Notice>
       )}
-      {date < today && <LookBackOffers from={date} to={date} />}
+
       <MeasuresCard group="emotion" measures={measures} card={card} onChange={change} />
       <UrgesCard measures={measures} card={card} onChange={change} />
       <MeasuresCard group="other" measures={measures} card={card} typed={draft?.typed} onChange={change} />
@@ -73,6 +82,6 @@ export function Editor({ date }: { date: Day }) {
         {draft && !isResumed && <DiscardDraft date={date} />}
         {saved && <DeleteEntry date={date} what="entry" />}
       </Column>
-    </Screen>
+    </>
   );
 }

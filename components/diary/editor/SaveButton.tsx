@@ -3,18 +3,23 @@ import type { Day } from '@middlewater/core/days';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useHistoryLoaded } from '@/components/data/useHistoryLoaded';
+import { useLocalValue } from '@/components/data/useLocalValue';
 import { usePremium } from '@/components/data/usePremium';
 import { useServices } from '@/components/shell/ServicesContext';
 import { Button } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Notice';
-import type { Draft } from '@/services/diary/drafts';
+import { draftName } from '@/services/diary/drafts';
 import { saveDraft } from '@/services/diary/entries';
 
 import { useSaving } from '../useSaving';
 
-export function SaveButton({ date, draft }: { date: Day; draft: Draft | undefined }) {
+export function SaveButton({ date }: { date: Day }) {
   const services = useServices();
   const premium = usePremium();
+  const [draft] = useLocalValue(draftName(date));
+  // Only a save that waits for the history lasts long enough for a spinner to be more than a flicker.
+  const mayWait = !useHistoryLoaded();
   const saving = useSaving({
     date,
     save: (store) => saveDraft(store, services, date, premium),
@@ -35,7 +40,7 @@ export function SaveButton({ date, draft }: { date: Day; draft: Draft | undefine
   return (
     <>
       {draft === tried && <Problem message={saving.problem} />}
-      <Button label="Save" busy={saving.busy} onPress={save} />
+      <Button label="Save" busy={saving.busy && mayWait} onPress={save} />
     </>
   );
 }
