@@ -1,7 +1,7 @@
+import { entryFor, practiceOn } from '@/test/phone/records';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { entryFor, practiceOn } from '@/test/phone/records';
 
 import { crisisCause } from './crisis';
 import { blankCard, isBlank, isFelt, startingCard, withAnswer, withNoUrges } from './diaryAnswers';

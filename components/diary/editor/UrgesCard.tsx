@@ -7,11 +7,11 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Toggle } from '@/components/ui/Toggle';
 import { Divider } from '@/components/ui/Divider';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 
 import { groupTitles } from '../measureLook';
