@@ -1,0 +1,67 @@
+// How much the chosen days hold, and what each file makes of it.
+import { useSyncStatus } from '@/components/data/useSyncStatus';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Inline } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { counted, formatMoment } from '@/services/wording';
+
+const files = [
+  ['document-text-outline', 'PDF', 'a summary, then a page a week'],
+  ['grid-outline', 'CSV', 'a row an entry, for a spreadsheet'],
+] as const;
+
+interface Props {
+  days: number;
+  entries: number;
+  lookBacks: number;
+}
+
+export function Contents(counts: Props) {
+  const { problem, lastSyncedAt } = useSyncStatus();
+  return (
+    <Column gap="lg" aria-live="polite">
+      {counts.entries > 0 ? <Entries {...counts} /> : <NoEntries {...counts} />}
+      {problem && lastSyncedAt !== null && (
+        <Notice
+          icon="cloud-offline-outline"
+          message={`Everything on this phone is included. Changes made on another since ${formatMoment(lastSyncedAt)} may be missing.`}
+        />
+      )}
+    </Column>
+  );
+}
+
+function Entries({ days, entries }: Props) {
+  return (
+    <Card accent="green">
+      <Text variant="heading">{`${counted(entries, 'entry', 'entries')} in ${counted(days, 'day')}`}</Text>
+      <Column gap="sm">
+        {files.map(([icon, format, words]) => (
+          <Inline key={format}>
+            <Icon name={icon} ink="green" size={18} />
+            <Text variant="small" ink="muted" fill>
+              <Text variant="label">{format}:</Text> {words}
+            </Text>
+          </Inline>
+        ))}
+      </Column>
+    </Card>
+  );
+}
+
+function NoEntries({ lookBacks }: Props) {
+  const otherwise =
+    lookBacks > 0
+      ? `tick the box below to share ${counted(lookBacks, 'look-back')}`
+      : 'fill in a diary card first';
+  return (
+    <EmptyState
+      icon="calendar-clear-outline"
+      title="No entries in these days"
+      message={`You might choose other days, or ${otherwise}.`}
+    />
+  );
+}

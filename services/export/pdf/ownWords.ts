@@ -1,0 +1,50 @@
+// What the person wrote in a week: notes and look-backs. Each paragraph finds its own direction.
+import type { ChainAnalysis } from '@middlewater/core/records/activity';
+import { html } from 'ghtml';
+
+import { formatDay } from '@/services/wording';
+
+import { spanWords } from './parts';
+import type { Period } from './periods';
+
+// White space inside the cell would be printed.
+const passage = (label: string, words: string) =>
+  html`<tr>
+    <th scope="row">${label}</th>
+    <td>${words.trim().replace(/\n\s*\n/g, '\n\n')}</td>
+  </tr>`;
+
+/** A table, since its heading is then printed again on any page that it runs on to. */
+const passages = (title: string, when: string, rows: string[]) =>
+  html`<table class="words">
+    <colgroup>
+      <col class="names" />
+      <col />
+    </colgroup>
+    <thead>
+      <tr class="group">
+        <th>${title}</th>
+        <td>${when}</td>
+      </tr>
+    </thead>
+    <tbody>
+      !${rows}
+    </tbody>
+  </table>`;
+
+const lookBack = ({ date, answers }: ChainAnalysis) =>
+  passages(
+    'Look-back',
+    `A chain analysis of ${formatDay(date, 'weekday')} ${formatDay(date, 'dated')}`,
+    answers.map(({ prompt, text }) => passage(prompt, text)),
+  );
+
+export function ownWords(week: Period) {
+  const notes = week.entries
+    .filter(({ note }) => note.trim())
+    .map(({ date, note }) => passage(formatDay(date, 'medium'), note));
+  return (
+    (notes.length > 0 ? passages('Notes', spanWords(week), notes) : '') +
+    week.lookBacks.map(lookBack).join('')
+  );
+}

@@ -1,0 +1,63 @@
+// The first page: who and when, acts and peak urges, averages, skills, and how to read the rest.
+import { countDays } from '@middlewater/core/days';
+import { html } from 'ghtml';
+
+import { counted, formatDay } from '@/services/wording';
+
+import type { DiaryExport } from '../diaryExport';
+import { skillsUsed } from '../skillsUsed';
+import { actsAndPeaks } from './actsAndPeaks';
+import { averagesTable } from './averagesTable';
+import { page, spanWords } from './parts';
+import type { Period } from './periods';
+import { gridKey } from './weekGrid';
+
+const mostSkills = 6;
+
+function mostUsedSkills({ entries }: DiaryExport) {
+  const skills = skillsUsed(entries);
+  const daysWithOne = entries.filter(({ skillIds }) => skillIds.length > 0).length;
+  const tally = `${counted(skills.length, 'skill')} in all, on ${daysWithOne} of ${counted(entries.length, 'filled day')}`;
+  const items = skills
+    .slice(0, mostSkills)
+    .map(
+      ({ title, days }) => html`<li>${title} <span class="soft">${counted(days.length, 'day')}</span></li>`,
+    );
+  return html`<section class="skills" aria-label="Most used skills">
+    <h3 class="ruled">Most used skills <small>${skills.length > 0 ? tally : 'None recorded'}</small></h3>
+    <ul>
+      !${items}
+    </ul>
+  </section>`;
+}
+
+function about({ withNotes, withLookBacks, madeOn }: DiaryExport) {
+  const fate = (isIncluded: boolean) => (isIncluded ? 'are included' : 'were left out');
+  return html`<footer>
+    <h3 class="ruled">Reading the weekly pages</h3>
+    !${gridKey}
+    <p>
+      <b>Everything here is self-reported.</b> It is not an assessment, and nobody monitors the entries.
+      Scales run from 0 (not at all) to 5 (strongest). Averages leave out days that were not rated, and a
+      yes/no question counts its yeses. Notes ${fate(withNotes)}. Look-backs (chain analyses)
+      ${fate(withLookBacks)}. Made with Middlewater, a self-help app, on ${formatDay(madeOn, 'full')}.
+    </p>
+  </footer>`;
+}
+
+export function summaryPage(diary: DiaryExport, weeks: readonly Period[]) {
+  const { person, range, entries, measures } = diary;
+  return page(
+    measures,
+    html`<header>
+        <div>
+          <p class="eyebrow">Diary card summary</p>
+          <h1><bdi>${person}</bdi></h1>
+        </div>
+        <p class="facts">
+          <b>${spanWords(range)}</b> ${entries.length} of ${counted(countDays(range), 'day')} filled in
+        </p>
+      </header>
+      !${[actsAndPeaks(measures, entries, 'short'), averagesTable(diary, weeks), mostUsedSkills(diary), about(diary)]}`,
+  );
+}
