@@ -8,8 +8,8 @@ import type { IconName } from '@/types/icon';
 
 import { LockBadge } from './Badge';
 import { Icon } from './Icon';
-import { IconTile } from './IconTile';
 import { Press } from './Press';
+import { RowIcon } from './RowIcon';
 import { Text } from './Text';
 
 interface Props {
@@ -29,7 +29,7 @@ export function Row({ title, subtitle, icon, accent, locked, children, trailing,
   const Surface = press.onPress ? Press : View;
   return (
     <Surface style={styles.row} {...press}>
-      {icon && <IconTile name={icon} accent={accent} />}
+      {icon && <RowIcon name={icon} accent={accent} />}
       <View style={styles.words}>
         <Text variant="strong" ink={accent === 'red' ? 'red' : 'text'}>
           {title}
