@@ -17,12 +17,18 @@ import { steps, useOnboarding } from './useOnboarding';
 import { WrongAddress } from './WrongAddress';
 
 const words = {
-  name: { title: "We're glad you're here", subtitle: 'Three quick things. First, what shall we call you?' },
+  name: {
+    title: "We're glad you're here",
+    subtitle: 'There are three short steps before you start. First, what shall we call you?',
+  },
   reminder: {
     title: 'A gentle reminder?',
     subtitle: 'A diary card takes about a minute. The same time each day can help, but it is up to you.',
   },
-  numbers: { title: 'If things get hard', subtitle: 'These two numbers will always be one tap away.' },
+  numbers: {
+    title: 'If things get hard',
+    subtitle: 'These two numbers will be one tap away on every screen, even offline.',
+  },
 };
 
 export function Onboarding() {

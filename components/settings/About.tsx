@@ -8,7 +8,7 @@ import { useAction } from '@/components/ui/useAction';
 import { disclaimer } from '@/content/disclaimer';
 
 const pages = [
-  { path: '/privacy', title: 'Privacy policy', icon: 'shield-checkmark-outline' },
+  { path: '/privacy', title: 'Privacy policy', icon: 'hand-left-outline' },
   { path: '/terms', title: 'Terms of use', icon: 'document-text-outline' },
 ] as const;
 

@@ -44,7 +44,7 @@ export function SettingsScreen() {
             onPress={() => router.push('/settings/crisis-numbers')}
           />
           <Row
-            icon="map-outline"
+            icon="shield-checkmark-outline"
             accent="blue"
             title="Safety plan"
             subtitle="Best written when calm"
@@ -58,7 +58,7 @@ export function SettingsScreen() {
         </RowGroup>
         <SyncCard />
       </Section>
-      <Section title="Your plan">
+      <Section title="Premium features">
         <RowGroup>
           <Row
             icon="sparkles-outline"

@@ -6,11 +6,11 @@ import { useWatched } from '@/components/data/useWatched';
 import { Dialog } from '@/components/ui/Dialog';
 import { Problem } from '@/components/ui/Notice';
 import { useAction } from '@/components/ui/useAction';
-import { countDrafts, describeLoss } from '@/services/settings/syncWords';
+import { countDrafts, describeLoss } from '@/services/settings/signOutLoss';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }) {
   const local = useRecordStore()?.local;
-  const drafts = useWatched(local?.state, () => countDrafts(local?.names() ?? []));
+  const drafts = useWatched(local?.state, () => (local ? countDrafts(local) : 0));
   const { pending, refused } = useSyncStatus();
   const loss = describeLoss(pending + refused, drafts);
   const signOut = useAction(useSession().signOut);
@@ -18,7 +18,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }) {
     <Dialog
       open
       title="Sign out?"
-      message="This removes your diary from this phone and stops the reminder. Whatever has synced will be there when you sign in again."
+      message="This removes your diary and any drafts from this phone and stops the reminder. Whatever has synced will be there when you sign in again."
       confirm={{
         label: loss ? 'Sign out anyway' : 'Sign out',
         accent: loss ? 'red' : 'green',

@@ -2,9 +2,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconTile } from '@/components/ui/IconTile';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Problem } from '@/components/ui/Notice';
+import { RowIcon } from '@/components/ui/RowIcon';
 import { Toggle } from '@/components/ui/Toggle';
 import { space } from '@/constants/spacing';
 import type { IconName } from '@/types/icon';
@@ -19,7 +19,7 @@ export function SwitchRow({ icon, problem, children, ...toggle }: Props) {
   return (
     <Column style={styles.row}>
       <Inline gap="md">
-        <IconTile name={icon} />
+        <RowIcon name={icon} />
         <Column fill>
           <Toggle {...toggle} />
         </Column>

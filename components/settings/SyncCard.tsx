@@ -10,9 +10,9 @@ import { useSyncStatus } from '@/components/data/useSyncStatus';
 import { useWatched } from '@/components/data/useWatched';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
+import { RowIcon } from '@/components/ui/RowIcon';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -35,7 +35,7 @@ export function SyncCard() {
   return (
     <Card style={styles.card}>
       <Inline gap="md" accessible>
-        <IconTile
+        <RowIcon
           name={isSettled ? 'cloud-done-outline' : 'cloud-outline'}
           accent={isSettled ? 'green' : 'muted'}
         />

@@ -6,6 +6,8 @@ import { ExplainedError } from '@/services/problems';
 import type { Session } from '@/services/session/session';
 import type { Services } from '@/types/services';
 
+import { takeIn } from './takeIn';
+
 export const lockSettingName = 'app-lock';
 
 // Older Androids ask for the passcode in a screen of their own, and answer just before the app returns.
@@ -22,6 +24,12 @@ export function createAppLock(
   let isAsking = false;
   let confirmedWhileAwayAt = -Infinity;
 
+  function open() {
+    const { memory, store } = session.state.getState();
+    if (store) takeIn(memory, store.local);
+    state.setState({ isOpen: true });
+  }
+
   async function confirmOwner(reason: string) {
     isAsking = true;
     const answer = await services.deviceLock.confirmOwner(reason).finally(() => (isAsking = false));
@@ -30,7 +38,7 @@ export function createAppLock(
     }
     if (answer === 'confirmed') {
       if (isAway) confirmedWhileAwayAt = now();
-      else state.setState({ isOpen: true });
+      else open();
     }
     return answer;
   }
@@ -77,8 +85,8 @@ export function createAppLock(
         }),
         services.onForeground(() => {
           isAway = false;
-          const isFromPrompt = Math.abs(now() - confirmedWhileAwayAt) < returnWithinMs;
-          state.setState(({ isOpen }) => ({ isOpen: isOpen || isFromPrompt, inSwitcher: false }));
+          if (Math.abs(now() - confirmedWhileAwayAt) < returnWithinMs) open();
+          state.setState({ inSwitcher: false });
         }),
       ];
       return () => stops.forEach((stop) => stop());

@@ -1,4 +1,4 @@
-// How syncing stands, and what signing out would cost, in plain words.
+// How syncing stands, in plain words.
 import { isKind } from '@middlewater/core/records/kinds';
 
 import type { RecordStore } from '@/services/records/store';
@@ -38,17 +38,4 @@ export function describeRefusals(store: RecordStore) {
     return `Your ${name}: ${store.get(kind, key)?.refusal ?? 'The deletion was refused.'}`;
   });
   return [...new Set(lines)].slice(0, 5).join('\n');
-}
-
-/** By convention, a local value that holds unsaved words has "draft" in its name. */
-export const countDrafts = (names: readonly string[]) =>
-  names.filter((name) => name.includes('draft')).length;
-
-/** Null when nothing would be lost. */
-export function describeLoss(unsynced: number, drafts: number) {
-  const losses = [
-    unsynced > 0 && counted(unsynced, 'change that has not synced', 'changes that have not synced'),
-    drafts > 0 && counted(drafts, 'unsaved draft'),
-  ].filter(Boolean);
-  return losses.length > 0 ? `Signing out now would lose ${losses.join(' and ')}.` : null;
 }

@@ -1,3 +1,4 @@
+import { noteOn, start, today } from './support/diary';
 import { expect, test } from './support/fixtures';
 import { see, shown, tap } from './support/gestures';
 import { inspect } from './support/inspect';
@@ -60,4 +61,25 @@ test('a denied permission leads to the system settings, and the reminder starts 
   await expectScheduled(page, { time: '20:00', timeZone: 'UTC' });
   await tap(page, 'Daily reminder', 'switch');
   await expectScheduled(page, null);
+});
+
+test("a tap opens today's card, from a cold start too, and only once", async ({ page, newPerson }) => {
+  await start(page, await newPerson());
+  await setNotifications(page, { tapped: 'while running' });
+  await expect(page).toHaveURL(`/entry/${today}`);
+  await tap(page, 'Go back');
+  await see(page, 'Hello, Robin');
+
+  await page.evaluate(() =>
+    localStorage.setItem('notifications', JSON.stringify({ tapped: 'while closed' })),
+  );
+  await page.goto('/');
+  await expect(noteOn(page)).toBeVisible();
+  await tap(page, 'Go back');
+  await see(page, 'Hello, Robin');
+
+  await page.goto('/');
+  await tap(page, 'Settings');
+  await tap(page, 'Go back');
+  await see(page, 'Hello, Robin');
 });

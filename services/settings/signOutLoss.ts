@@ -1,0 +1,24 @@
+// What signing out would cost.
+import { isUnderWay, type Draft } from '@/services/practice/draft';
+import type { LocalValues } from '@/services/records/localValues';
+import { counted } from '@/services/wording';
+
+/** A local value with "draft" in its name is one. Practices and look-backs each keep theirs in one value. */
+export function countDrafts(local: LocalValues) {
+  const names = local.names();
+  const unfinished = ['unfinished-practices', 'unfinished-chains'].flatMap((name) =>
+    Object.values(local.get<Record<string, Draft>>(name) ?? {}),
+  );
+  return (
+    names.filter((name) => /draft|^diary-field\//.test(name)).length + unfinished.filter(isUnderWay).length
+  );
+}
+
+/** Null when nothing would be lost. */
+export function describeLoss(unsynced: number, drafts: number) {
+  const losses = [
+    unsynced > 0 && counted(unsynced, 'change that has not synced', 'changes that have not synced'),
+    drafts > 0 && counted(drafts, 'unsaved draft'),
+  ].filter(Boolean);
+  return losses.length > 0 ? `Signing out now would lose ${losses.join(' and ')}.` : null;
+}
