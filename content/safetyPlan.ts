@@ -91,7 +91,7 @@ export const planWords: Record<PlanPart, PartWords> = {
       'My pet',
       'Places I still want to see',
       'Things have eased before',
-      'To find out what comes next',
+      'The person I could still become',
     ],
   },
 };

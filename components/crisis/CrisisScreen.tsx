@@ -1,16 +1,16 @@
 // Crisis, and the check-in that a diary card can open. People come first, then ways to get through.
 import type { CrisisEvent } from '@middlewater/core/records/activity';
 import { router, type Href } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
 
 import { useRecordStore } from '@/components/data/useRecordStore';
 import { useToday } from '@/components/data/useToday';
 import { PlanRow } from '@/components/safetyPlan/PlanRow';
-import { Button } from '@/components/ui/Button';
-import { goBack } from '@/components/ui/navigation';
 import { Notice, Problem } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { notMonitored } from '@/content/checkIn';
 import { disclaimer } from '@/content/disclaimer';
 import { promptFor } from '@/services/crisis/prompt';
@@ -19,6 +19,7 @@ import { CrisisSkills } from './CrisisSkills';
 import { LearnLinks } from './LearnLinks';
 import { Lifelines } from './Lifelines';
 import { MyPeople } from './MyPeople';
+import { OkayButton } from './OkayButton';
 import { useOpenedCheckIn } from './openCheckIn';
 import { useCrisisLog } from './useCrisisLog';
 import { useHelpNumbers } from './useHelpNumbers';
@@ -29,28 +30,32 @@ export function CrisisScreen() {
   const numbers = useHelpNumbers();
   // Behind the app lock there is no store, and the cause is as private as the entry.
   const checkIn = useRecordStore() && opened;
-  const { isMedical, ...prompt } = promptFor(checkIn, useToday());
+  const { isMedical, title, subtitle } = promptFor(checkIn, useToday());
+  // In large text the soft line would push the call buttons out of view, so it follows them.
+  const isTextLarge = useWindowDimensions().fontScale > 1.3;
 
   function open(href: Href, choice: CrisisEvent['choice']) {
     router.push(href);
     choose(choice);
   }
 
-  function leave() {
-    goBack();
-    choose('okay');
-  }
-
   const footer = (
     <>
       {checkIn?.saveFailed && <Problem message="Your card wasn't saved. You can go back and try again." />}
-      <Button label="I'm okay for now" look="soft" onPress={leave} />
+      <OkayButton followsSave={!!opened} onLeave={() => choose('okay')} />
     </>
   );
 
   return (
-    <Screen isHelp {...prompt} closingLine={disclaimer} footer={footer}>
+    <Screen
+      isHelp
+      title={title}
+      subtitle={isTextLarge ? undefined : subtitle}
+      closingLine={disclaimer}
+      footer={footer}
+    >
       <Lifelines numbers={numbers} emergencyFirst={isMedical} onReach={() => choose('calledLine')} />
+      {isTextLarge && <Text ink="muted">{subtitle}</Text>}
       <Notice message={notMonitored} icon="eye-off-outline" accent="muted" />
       <RowGroup>
         <PlanRow />

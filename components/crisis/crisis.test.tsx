@@ -37,6 +37,8 @@ it('Scenario 14: checks in and calls when nothing can be written', async () => {
   phone.faults.diskFull = true;
   act(() => openCheckIn({ cause: 'selfHarmAct', entryId: null, date: '2027-01-15', saveFailed: true }));
   await settle();
+  // The second half of a double tap on Save lands here.
+  await press("I'm okay for now");
   expect(screen.getByText('Do you need medical help now?')).toBeVisible();
   expect(screen.getByText(/Your card wasn't saved/)).toBeVisible();
   await press('Call 911');
@@ -48,7 +50,10 @@ it('Scenario 14: checks in and calls when nothing can be written', async () => {
 it("shows the person's numbers, and nothing else of theirs, after a crash", async () => {
   const phone = await signedInPhone({ crisisLine: '13 11 14', emergencyNumber: '000' });
   await phone.launch();
-  await phone.store.save('safety-plan', 'plan', { ...emptyPlan, people: [{ name: 'Sam', phone: '5550100' }] });
+  await phone.store.save('safety-plan', 'plan', {
+    ...emptyPlan,
+    people: [{ name: 'Sam', phone: '5550100' }],
+  });
   await phone.session.stop();
   const region = jest.fn(() => 'AU');
   const openUrl = jest.fn(async () => {});

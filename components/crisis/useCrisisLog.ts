@@ -3,7 +3,7 @@ import { wallTime } from '@middlewater/core/days';
 import type { CrisisEvent } from '@middlewater/core/records/activity';
 import { useEffect, useRef } from 'react';
 
-import { useRecordStore } from '@/components/data/useRecordStore';
+import { useSessionState } from '@/components/data/useSessionState';
 import { useServices } from '@/components/shell/ServicesContext';
 import type { RecordStore } from '@/services/records/store';
 
@@ -15,7 +15,8 @@ const log = (store: RecordStore | null, event: CrisisEvent) =>
 
 export function useCrisisLog(checkIn: CheckIn | null) {
   const { clock, crypto } = useServices();
-  const store = useRecordStore();
+  // Writing shows nothing, so a visit from the lock screen is logged too.
+  const store = useSessionState((state) => state.store);
   const event = useRef<CrisisEvent>(null);
 
   // At a cold start the store opens after the screen, and the event is written then.

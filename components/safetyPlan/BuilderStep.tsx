@@ -64,7 +64,7 @@ export function BuilderStep({ part, progress, isLast, onBack, onNext }: Props) {
               key={index}
               title={item.name}
               subtitle={item.phone}
-              trailing={<Icon name="pencil-outline" size={18} />}
+              trailing={<Icon name="create-outline" size={20} />}
               onPress={() => setEdited(item)}
             />
           ))}

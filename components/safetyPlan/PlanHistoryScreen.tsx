@@ -1,14 +1,12 @@
 // The plan's Replaced versions, to read and to restore.
 import { itemsOf, planParts } from '@middlewater/core/safetyPlan';
-import { useEffect } from 'react';
 
+import { useHistoryOnShow } from '@/components/data/useHistoryOnShow';
 import { useRecordStore } from '@/components/data/useRecordStore';
-import { useReplacedVersions } from '@/components/data/useReplacedVersions';
+import { CardPart } from '@/components/diary/editor/CardPart';
 import { useServices } from '@/components/shell/ServicesContext';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Heading } from '@/components/ui/Heading';
 import { Column } from '@/components/ui/Layout';
 import { goBack } from '@/components/ui/navigation';
 import { Problem } from '@/components/ui/Notice';
@@ -22,13 +20,7 @@ import { restorePlan } from '@/services/safetyPlan/changePlan';
 import { formatMoment } from '@/services/wording';
 
 export function PlanHistoryScreen() {
-  const store = useRecordStore();
-  const versions = useReplacedVersions('safety-plan', 'plan');
-  const hasUnseen = versions.some(({ seen }) => !seen);
-  useEffect(() => {
-    if (hasUnseen) store?.markHistorySeen('safety-plan', 'plan').catch(() => undefined);
-  }, [store, hasUnseen]);
-
+  const versions = useHistoryOnShow('safety-plan', 'plan');
   return (
     <Screen
       title="Plan history"
@@ -58,13 +50,7 @@ function Version({ version }: { version: Replaced<'safety-plan'> }) {
     goBack();
   });
   return (
-    <Card>
-      <Column gap="xxs">
-        <Heading>Replaced version</Heading>
-        <Text variant="small" ink="muted">
-          Saved {formatMoment(version.updatedAt)}
-        </Text>
-      </Column>
+    <CardPart title="Replaced version" hint={`Saved ${formatMoment(version.updatedAt)}`}>
       {planParts
         .filter((part) => version.data[part].length > 0)
         .map((part) => (
@@ -81,6 +67,6 @@ function Version({ version }: { version: Replaced<'safety-plan'> }) {
         ))}
       <Problem message={restore.problem} />
       <Button label="Restore this version" look="soft" busy={restore.busy} onPress={() => restore.run()} />
-    </Card>
+    </CardPart>
   );
 }

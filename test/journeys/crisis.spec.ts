@@ -4,7 +4,7 @@ import { practiceOn } from '@/test/phone/records';
 import { removeDialer, watchDialer } from './support/dialer';
 import { answer, before, hasEntry, start, today } from './support/diary';
 import { expect, test } from './support/fixtures';
-import { rate, see, shown, tap } from './support/gestures';
+import { see, shown, tap } from './support/gestures';
 import { inspect } from './support/inspect';
 
 const button = (phone, name) => phone.getByRole('button', { name, exact: true });
@@ -72,9 +72,15 @@ test("a phone shows its own country's lines, or says whose they are", async ({ n
   await inspect(kenyan, 'crisis-elsewhere-no-dialer');
 });
 
-test('each visit is logged with its choice, and skills that have helped are marked in place', async ({ page, newPerson }) => {
+test('each visit is logged with its choice, and skills that have helped are marked in place', async ({
+  page,
+  newPerson,
+}) => {
   const robin = await newPerson();
-  for (const [skillId, helpfulness] of [['self-soothe', 5], ['accepts', 1]]) {
+  for (const [skillId, helpfulness] of [
+    ['self-soothe', 5],
+    ['accepts', 1],
+  ]) {
     const practice = practiceOn('2025-03-01', { skillId, helpfulness });
     await robin.has('practices', practice.id, practice);
   }
@@ -83,8 +89,15 @@ test('each visit is logged with its choice, and skills that have helped are mark
 
   await tap(page, "I'm struggling");
   await expect(button(page, /Has helped you/)).toHaveText([/Self-Soothe/]);
-  await expect(button(page, /^(STOP|Distract|Self-Soothe|Pros)/)).toHaveText([/STOP/, /ACCEPTS/, /Self-Soothe/, /Pros/]);
-  await expect.poll(() => robin.stored('crisis-events')).toMatchObject([{ trigger: 'manual', choice: 'dismissed', diaryEntryId: null }]);
+  await expect(button(page, /^(STOP|Distract|Self-Soothe|Pros)/)).toHaveText([
+    /STOP/,
+    /ACCEPTS/,
+    /Self-Soothe/,
+    /Pros/,
+  ]);
+  await expect
+    .poll(() => robin.stored('crisis-events'))
+    .toMatchObject([{ trigger: 'manual', choice: 'dismissed', diaryEntryId: null }]);
 
   const logged = async () => (await robin.stored('crisis-events')).map(({ choice }) => choice).sort();
   await tap(page, 'Call 988');
@@ -104,10 +117,21 @@ test('each visit is logged with its choice, and skills that have helped are mark
   await expect.poll(logged).toEqual(['dismissed', 'okay']);
 });
 
-test('Home asks how things are on the day after a check-in, once, on any phone', async ({ page, newPhone, newPerson }) => {
+test('Home asks how things are on the day after a check-in, once, on any phone', async ({
+  page,
+  newPhone,
+  newPerson,
+}) => {
   const robin = await newPerson();
   const id = crypto.randomUUID();
-  await robin.has('crisis-events', id, { id, diaryEntryId: null, date: '2025-03-01', triggeredAt: '2025-03-01T22:00:00Z', trigger: 'diary', choice: 'okay' });
+  await robin.has('crisis-events', id, {
+    id,
+    diaryEntryId: null,
+    date: '2025-03-01',
+    triggeredAt: '2025-03-01T22:00:00Z',
+    trigger: 'diary',
+    choice: 'okay',
+  });
   await page.clock.setFixedTime('2025-03-02T10:00:00Z');
   await robin.signInOn(page);
   await see(page, 'How are things today?');
@@ -123,24 +147,35 @@ test('Home asks how things are on the day after a check-in, once, on any phone',
   await expect(shown(other, 'How are things today?')).toHaveCount(0);
 });
 
-test("the check-in's words follow the cause and the day, with both calls in view on a small phone", async ({ page, newPerson }) => {
+test("the check-in's words follow the cause and the day, with both calls in view on a small phone", async ({
+  page,
+  newPerson,
+}) => {
   test.slow();
   const robin = await newPerson();
-  await robin.has('diary-fields', 'binge', { id: 'binge', label: 'Binge', group: 'urge', measure: 'scale', retired: false, createdAt: '2024-01-01T00:00:00Z' });
+  await robin.has('diary-fields', 'binge', {
+    id: 'binge',
+    label: 'Binge',
+    group: 'urge',
+    measure: 'scale',
+    retired: false,
+    createdAt: '2024-01-01T00:00:00Z',
+  });
   for (const days of [2, 3]) await hasEntry(robin, before(days), '', { emotions: { sadness: 5 } });
   await start(page, robin);
+  const rated = (name, level) => () => page.getByRole('slider', { name }).press(level);
   const acted = (urge) => () => answer(page, `Acted on: ${urge}`, 'Yes');
 
   // Each change adds a more pressing cause to the same card.
   for (const [date, change, words, first, picture] of [
     [today, acted('Quitting therapy'), 'Therapy can be hard going', '988'],
-    [today, () => rate(page, 'Sadness', 5), 'Things have been heavy lately', '988'],
+    [today, rated('Sadness', '5'), 'Things have been heavy lately', '988'],
     [today, acted('Binge'), 'That sounds like a hard day', '988'],
-    [today, () => rate(page, 'Self-harm', 3), 'Are you safe right now?', '988'],
+    [today, rated('Self-harm', '3'), 'Are you safe right now?', '988'],
     [today, acted('Substance use'), 'took more than usual', '911'],
     [today, acted('Self-harm'), 'You deserve care', '911'],
     [today, acted('Suicidal thoughts'), 'Some harm shows later', '911', 'check-in'],
-    [before(1), () => rate(page, 'Self-harm', 4), 'How are things now?', '988'],
+    [before(1), rated('Self-harm', '4'), 'How are things now?', '988'],
     [before(1), acted('Suicidal thoughts'), 'And how are things today?', '911'],
   ]) {
     await page.goto(`/entry/${date}`);
@@ -153,4 +188,28 @@ test("the check-in's words follow the cause and the day, with both calls in view
     if (picture) await inspect(page, picture);
     await expectCallsInView(page);
   }
+});
+
+test('a crash leaves a calm page that still calls', async ({ page }) => {
+  await page.goto('/');
+  await see(page, 'Sign in with email');
+  const dialled = await watchDialer(page);
+  await page.evaluate(
+    () =>
+      void Object.defineProperty(navigator, 'languages', {
+        configurable: true,
+        get() {
+          throw new Error('The locale is unreadable');
+        },
+      }),
+  );
+  await tap(page, "I'm struggling");
+  await see(page, 'Something went wrong');
+  await page.evaluate(() => delete navigator.languages);
+  await expectCallsInView(page);
+  await inspect(page, 'crash');
+  await tap(page, 'Call 911');
+  expect(await dialled()).toEqual(['tel:911']);
+  await tap(page, 'Try again');
+  await expect(button(page, "I'm struggling")).toBeVisible();
 });

@@ -11,6 +11,7 @@ import { watchDialer } from './support/dialer';
 import { expect, test } from './support/fixtures';
 import { see, shown, tap, type } from './support/gestures';
 import { inspect } from './support/inspect';
+import { leaveAndReturn, turnOnLock, unlock } from './support/system';
 
 async function openPlan(phone) {
   await tap(phone, "I'm struggling");
@@ -85,28 +86,41 @@ test('write a plan, then call a contact from Crisis offline', async ({ page, new
   await see(page, 'My people');
   await inspect(page, 'crisis-people');
   for (const name of ['Call Sam', 'Text Sam', 'Call My therapist']) await tap(page, name);
-  expect(await dialled()).toEqual(['tel:+442079460000', `sms:+442079460000?body=${encodeURIComponent(readyMessage)}`, 'tel:2025550143,12']);
+  expect(await dialled()).toEqual([
+    'tel:+442079460000',
+    `sms:+442079460000?body=${encodeURIComponent(readyMessage)}`,
+    'tel:2025550143,12',
+  ]);
 
   await page.context().setOffline(false);
-  await expect.poll(() => robin.stored('safety-plan')).toEqual([
-    {
-      warningSigns: ['I keep the curtains shut', 'I feel like a burden'],
-      byMyself: ['Take a shower', 'Do a puzzle'],
-      distractions: ['</li><script>Tom & Jo'],
-      people: [{ name: 'Sam', phone: '+44 (0)20 7946-0000' }],
-      professionals: [{ name: 'My therapist', phone: '(202) 555-0143 ext. 12' }],
-      surroundings: [],
-      reasons: ['My pet'],
-    },
-  ]);
+  await expect
+    .poll(() => robin.stored('safety-plan'))
+    .toEqual([
+      {
+        warningSigns: ['I keep the curtains shut', 'I feel like a burden'],
+        byMyself: ['Take a shower', 'Do a puzzle'],
+        distractions: ['</li><script>Tom & Jo'],
+        people: [{ name: 'Sam', phone: '+44 (0)20 7946-0000' }],
+        professionals: [{ name: 'My therapist', phone: '(202) 555-0143 ext. 12' }],
+        surroundings: [],
+        reasons: ['My pet'],
+      },
+    ]);
   expect(await robin.stored('replaced-versions')).toEqual([]);
 });
 
-test('when two phones change the plan, the loser can be read and restored, and neither is lost', async ({ page, newPhone, newPerson }) => {
+test('when two phones change the plan, the loser can be read and restored, and neither is lost', async ({
+  page,
+  newPhone,
+  newPerson,
+}) => {
   const robin = await newPerson();
   await robin.has('safety-plan', 'plan', { ...emptyPlan, warningSigns: ['I go quiet'] });
   const other = await newPhone();
-  for (const [phone, example] of [[page, 'Take a shower'], [other, 'Do a puzzle']]) {
+  for (const [phone, example] of [
+    [page, 'Take a shower'],
+    [other, 'Do a puzzle'],
+  ]) {
     await robin.signInOn(phone);
     await phone.context().setOffline(true);
     await openPlan(phone);
@@ -130,17 +144,60 @@ test('when two phones change the plan, the loser can be read and restored, and n
   await see(page, 'Take a shower');
   await expect(shown(page, 'Do a puzzle')).toHaveCount(0);
   await expect.poll(standing).toEqual(['Take a shower']);
-  await expect.poll(() => robin.stored('replaced-versions')).toMatchObject([{ data: { byMyself: ['Do a puzzle'] } }]);
+  await expect
+    .poll(() => robin.stored('replaced-versions'))
+    .toMatchObject([{ data: { byMyself: ['Do a puzzle'] } }]);
 });
 
 test('a plan prints on one page, from a short one to one at every limit', async ({ page }) => {
-  const words = 'When I notice that I am going over the same argument, I walk to the corner shop and ring my brother on the way home, however late it is';
-  for (const [count, length] of [[3, 40], [4, 70], [5, 60], [6, 100], [8, 50], [10, 70], [limits.planLines, limits.planLine]]) {
+  const words =
+    'When I notice that I am going over the same argument, I walk to the corner shop and ring my brother on the way home, however late it is';
+  for (const [count, length] of [
+    [3, 40],
+    [4, 70],
+    [5, 60],
+    [6, 100],
+    [8, 50],
+    [10, 70],
+    [limits.planLines, limits.planLine],
+  ]) {
     const contact = { name: words.slice(0, length / 2), phone: '+44 (0)20 7946 0000 extension 123456' };
-    const plan = Object.fromEntries(planParts.map((part) => [part, Array(count).fill(holdsContacts(part) ? contact : words.slice(0, length))]));
+    const plan = Object.fromEntries(
+      planParts.map((part) => [
+        part,
+        Array(count).fill(holdsContacts(part) ? contact : words.slice(0, length)),
+      ]),
+    );
     const { content } = planDocument(plan, helpNumbers({}, 'GB'), '2025-03-01');
     for (const format of ['A4', 'Letter']) {
-      expect(await countPages(page, content, format, `plan-${count}x${length}`), `${count} × ${length}`).toBe(1);
+      expect(await countPages(page, content, format, `plan-${count}x${length}`), `${count} × ${length}`).toBe(
+        1,
+      );
     }
   }
+});
+
+test('behind the lock, Crisis is logged and shows nothing of the plan or its people', async ({
+  page,
+  newPerson,
+}) => {
+  const robin = await newPerson();
+  await robin.has('safety-plan', 'plan', {
+    ...emptyPlan,
+    reasons: ['My niece'],
+    people: [{ name: 'Priya', phone: '555 0100' }],
+  });
+  await robin.signInOn(page);
+  await turnOnLock(page);
+  await leaveAndReturn(page);
+  await see(page, 'Middlewater is locked');
+  await openPlan(page);
+  await see(page, 'A plan is private');
+  await expect(page.getByText(/Priya|555 0100|My niece/)).toHaveCount(0);
+  await expect.poll(() => robin.stored('crisis-events')).toHaveLength(1);
+
+  await tap(page, 'Unlock or sign in');
+  await unlock(page);
+  await tap(page, "I'm struggling");
+  await see(page, 'Priya');
 });

@@ -2,11 +2,9 @@
 import type { Day } from '@middlewater/core/days';
 import { sameAnswers } from '@middlewater/core/diaryAnswers';
 import type { DiaryEntry } from '@middlewater/core/records/diary';
-import { useEffect } from 'react';
 
+import { useHistoryOnShow } from '@/components/data/useHistoryOnShow';
 import { useRecord } from '@/components/data/useRecord';
-import { useRecordStore } from '@/components/data/useRecordStore';
-import { useReplacedVersions } from '@/components/data/useReplacedVersions';
 import { WholeHistory } from '@/components/data/WholeHistory';
 import { useServices } from '@/components/shell/ServicesContext';
 import { Badge } from '@/components/ui/Badge';
@@ -33,14 +31,9 @@ export function HistoryScreen({ date }: { date: Day }) {
 }
 
 function Versions({ date }: { date: Day }) {
-  const store = useRecordStore();
   const current = useRecord('diary', date);
-  const versions = useReplacedVersions('diary', date);
+  const versions = useHistoryOnShow('diary', date);
   const hasDraft = useDraftedDays().includes(date);
-  useEffect(() => {
-    // If the mark can't be stored, the entry only goes on saying "Conflict".
-    if (versions.some(({ seen }) => !seen)) store?.markHistorySeen('diary', date).catch(() => undefined);
-  }, [store, date, versions]);
 
   if (versions.length === 0) {
     return (
