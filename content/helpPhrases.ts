@@ -26,10 +26,23 @@ const violent = [
   'threatens',
   'threatened',
   'threatening',
+  'choked',
+];
+
+const feared = [
+  'him',
+  'her',
+  'my partner',
+  'my husband',
+  'my wife',
+  'my boyfriend',
+  'my girlfriend',
+  'my ex',
 ];
 
 export const helpPhrases = [
-  ...selfDirected.map((verb) => `${verb} myself`),
+  ...selfDirected.flatMap((verb) => [`${verb} myself`, `${verb} myslef`]),
+  ...feared.flatMap((person) => [`scared of ${person}`, `afraid of ${person}`]),
   ...violent.map((verb) => `${verb} me`),
   'suicide',
   'suicidal',
@@ -52,6 +65,15 @@ export const helpPhrases = [
   'not worth living',
   'better off without me',
   "can't go on",
+  'wanna live',
+  'wanna be alive',
+  'wanna be here',
+  'want to disappear',
+  'no point living',
+  'point in living',
+  'sewerslide',
+  'jump off',
+  'many pills',
   'overdose',
   'overdosed',
   'od',
@@ -74,5 +96,8 @@ export const helpPhrases = [
   'unsafe',
   'not safe',
   'in danger',
-  'scared of my partner',
+  'dv',
+  'molested',
+  'strangled',
+  'stalking',
 ];

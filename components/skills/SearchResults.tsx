@@ -1,25 +1,32 @@
 // What a search found, under a way to Crisis if its words suggest danger.
+import { crisisSkillIds } from '@middlewater/core/crisis';
 import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { findSkills } from '@/content/skills';
 import { asksForHelp } from '@/services/skills/asksForHelp';
 import { searchSkills } from '@/services/skills/search';
 import { counted } from '@/services/wording';
+import type { Skill } from '@/types/skill';
 
 import { SkillList } from './SkillList';
 import { useMayPractise } from './useMayPractise';
 import { WayToHelp } from './WayToHelp';
 
 const mostShown = 12;
+const firstCrisisSkills = findSkills(crisisSkillIds.slice(0, 3));
 
 export function SearchResults({ query }: { query: string }) {
   const mayPractise = useMayPractise();
   const inDanger = asksForHelp(query);
-  // Someone who may be in danger is shown nothing that is for sale.
-  const found = searchSkills(query).filter((skill) => !inDanger || mayPractise(skill));
+  // "My husband hits me" matches skills for keeping the peace. In danger, only Crisis skills are safe to offer.
+  const found = inDanger ? firstCrisisSkills : searchSkills(query);
+  // After the best match, what can be opened now comes before what is locked.
+  const isLater = (skill: Skill) => Number(skill !== found[0] && !mayPractise(skill));
+  const listed = found.slice(0, mostShown).sort((one, other) => isLater(one) - isLater(other));
   const tally =
     found.length > mostShown ? `The closest ${mostShown} skills` : `${counted(found.length, 'skill')} found`;
   useAnnouncement(inDanger ? null : tally);
@@ -29,12 +36,12 @@ export function SearchResults({ query }: { query: string }) {
       {found.length > 0 && (
         <>
           <Text variant="label" ink="muted">
-            {tally}
+            {inDanger ? 'For the next few minutes' : tally}
           </Text>
-          <SkillList skills={found.slice(0, mostShown)} />
+          <SkillList skills={listed} />
         </>
       )}
-      {found.length === 0 && !inDanger && (
+      {found.length === 0 && (
         <EmptyState
           icon="search-outline"
           title="No skill matches that"

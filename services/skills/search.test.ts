@@ -73,6 +73,9 @@ it.each([
   'overdose',
   'abused',
   'he hits me',
+  'afraid of my husband',
+  'dont wanna live',
+  'took too many pills',
   'domestic violence',
 ])('offers help for "%s"', (query) => {
   expect(asksForHelp(query)).toBe(true);
@@ -87,6 +90,8 @@ it("offers no help for a skill's title, or for everyday troubles", () => {
     'putting it off',
     'diet',
     'deadline',
+    'hate myself',
+    'cut down drinking',
     'want to say no',
   ];
   expect([...skills.map(({ title }) => title), ...everyday].filter(asksForHelp)).toEqual([]);
