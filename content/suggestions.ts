@@ -61,9 +61,9 @@ export const suggestible: Record<Theme, string[]> = {
 };
 
 export const suggestionReasons: Record<Suggestion['reason'], string> = {
-  cardAndHelped: 'It may suit your latest card, and it has helped you before.',
-  card: 'It may suit what you noted on your latest card.',
-  helped: 'You have found this one helpful before.',
-  untried: "One you haven't tried here yet.",
-  revisit: 'A skill can feel different each time you return to it.',
+  cardAndHelped: 'A skill that may suit your latest card, and has helped you before.',
+  card: 'A skill that may suit your latest card.',
+  helped: 'A skill that has helped you before.',
+  untried: "A skill you haven't tried here yet.",
+  revisit: 'A skill you might give another try.',
 };

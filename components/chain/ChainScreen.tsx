@@ -76,6 +76,12 @@ export function ChainScreen({ date }: { date: Day }) {
 function Opening() {
   return (
     <>
+      <Notice
+        icon="shield-checkmark-outline"
+        message={
+          'This can wait until you feel steadier. If the urge is still strong, or you are hurt, tap "I\'m struggling" instead.'
+        }
+      />
       <Card accent={chainAccent}>
         <Text variant="lead">
           Things we do rarely come from nowhere. Following the links, one at a time, can show where a skill
@@ -85,12 +91,6 @@ function Opening() {
           This is for understanding, not blame. You can skip any step, or stop and come back.
         </Text>
       </Card>
-      <Notice
-        icon="shield-checkmark-outline"
-        message={
-          'This can wait until you feel steadier. If the urge is still strong, or you are hurt, tap "I\'m struggling" instead.'
-        }
-      />
     </>
   );
 }

@@ -36,6 +36,13 @@ export function CrisisPracticeScreen({ skill }: { skill: Skill }) {
     );
   }
 
+  const cautions = <Cautions skill={skill} />;
+  // One caution fits above step 1. Two would push it off a small screen, to be skipped unread.
+  const beginning =
+    skill.cautions.length > 1
+      ? { opening: { title: 'Before you begin', body: cautions } }
+      : { preface: cautions };
+
   const ending = {
     title: 'That was the last step',
     subtitle: 'If things are still hard, you might try another skill, or talk to someone.',
@@ -62,7 +69,7 @@ export function CrisisPracticeScreen({ skill }: { skill: Skill }) {
     <Player
       name={skill.title}
       accent={accent}
-      preface={<Cautions skill={skill} />}
+      {...beginning}
       steps={skill.steps}
       closing={[ending]}
       finish={{ label: 'Done', onPress: leave }}

@@ -1,8 +1,8 @@
 // A step's options. Many are whole sentences, so they are rows, which also keep still under the thumb when ticked.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Column, Inline } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/theme';
@@ -43,34 +43,38 @@ export function Options({ step, accent, chosen, onChange }: Props) {
       <Text variant="label" ink="muted">
         {hint}
       </Text>
-      <Inline wrap role={group} aria-label={step.title}>
+      <View role={group} aria-label={step.title} style={styles.grid}>
         {step.options.map((option) => {
           const isChosen = chosen.includes(option);
           return (
-            <Press
-              key={option}
-              role={role}
-              aria-checked={isChosen}
-              onPress={() => onChange(withChoice(step, chosen, option))}
-              style={[
-                styles.option,
-                inPairs ? styles.half : styles.whole,
-                isChosen
-                  ? { backgroundColor: colors.wash[accent], borderColor: colors[accent] }
-                  : { backgroundColor: colors.card, borderColor: colors.card },
-              ]}
-            >
-              <Icon name={isChosen ? on : off} ink={isChosen ? accent : 'muted'} size={22} />
-              <Text>{option}</Text>
-            </Press>
+            <View key={option} style={[styles.cell, inPairs && styles.half]}>
+              <Press
+                role={role}
+                aria-checked={isChosen}
+                onPress={() => onChange(withChoice(step, chosen, option))}
+                style={[
+                  styles.option,
+
+                  isChosen
+                    ? { backgroundColor: colors.wash[accent], borderColor: colors[accent] }
+                    : { backgroundColor: colors.card, borderColor: colors.card },
+                ]}
+              >
+                <Icon name={isChosen ? on : off} ink={isChosen ? accent : 'muted'} size={22} />
+                <Text>{option}</Text>
+              </Press>
+            </View>
           );
         })}
-      </Inline>
+      </View>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { flexGrow: 1, minWidth: '100%', maxWidth: '100%', padding: space.xs },
+  half: { minWidth: '50%' },
   option: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -79,6 +83,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  half: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
-  whole: { width: '100%' },
 });

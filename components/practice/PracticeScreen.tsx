@@ -85,7 +85,7 @@ function Practice({ skill }: { skill: Skill }) {
       steps={skill.steps}
       closing={answers.length > 0 ? [gathered, reflection] : [reflection]}
       finish={{ label: 'Save practice', busy: save.busy || isFinished, onPress: () => save.run() }}
-      problem={unrated ? 'To save, choose how much it helped, from 0 to 5.' : save.problem}
+      problem={unrated ? 'Rate how much it helped first.' : save.problem}
       draft={draft}
       onChange={onChange}
     />
@@ -99,7 +99,7 @@ function Opening({ skill, ...drafting }: DraftProps & { skill: Skill }) {
       <Card>
         <Intensity field="intensityBefore" accent={moduleAccents[skill.module]} {...drafting} />
         <Text variant="small" ink="muted">
-          How intense do things feel? You can rate it again at the end, and compare.
+          Optional: how intense do things feel? You can compare at the end.
         </Text>
       </Card>
     </>
@@ -114,11 +114,11 @@ function Reflection({ skill, ...drafting }: DraftProps & { skill: Skill }) {
       <Card>
         <Helpfulness accent={accent} {...drafting} />
         <Intensity field="intensityAfter" accent={accent} {...drafting} />
-        {intensityBefore !== undefined && (
-          <Text variant="small" ink="muted">
-            It was {intensityBefore} when you began.
-          </Text>
-        )}
+        <Text variant="small" ink="muted">
+          {intensityBefore === undefined
+            ? 'Optional: how intense do things feel?'
+            : `It was ${intensityBefore} when you began.`}
+        </Text>
       </Card>
       <TextField
         multiline

@@ -6,7 +6,7 @@ import type { DraftProps } from './useDraft';
 
 type Props = DraftProps & { accent: Accent };
 
-const helpWords = ['Not at all', 'Barely', 'A little', 'Somewhat', 'Quite a lot', 'A great deal'];
+const helpWords = ['Not at all', 'Barely', 'A little', 'Somewhat', 'A lot', 'Hugely'];
 
 export function Helpfulness({ draft, onChange, accent }: Props) {
   return (
@@ -28,7 +28,7 @@ export function Intensity({
 }: Props & { field: 'intensityBefore' | 'intensityAfter' }) {
   return (
     <RatingSlider
-      label="Intensity now (optional)"
+      label="Intensity now"
       accent={accent}
       value={draft[field]}
       onChange={(level) => onChange({ [field]: level })}

@@ -1,15 +1,16 @@
 // What a timer shows: a ring with the time left, or the orb with the count of breaths.
 import { breathSeconds } from '@middlewater/core/breathing';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BreathingOrb } from '@/components/ui/BreathingOrb';
 import { KeepAwake } from '@/components/ui/KeepAwake';
 import { Column } from '@/components/ui/Layout';
 import { ProgressRing } from '@/components/ui/Progress';
 import { Text } from '@/components/ui/Text';
+import { useColors } from '@/components/ui/theme';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Accent } from '@/constants/colors';
-import { space } from '@/constants/spacing';
+import { radius, space } from '@/constants/spacing';
 import { counted, formatCountdown } from '@/services/wording';
 import type { Step } from '@/types/skill';
 
@@ -30,11 +31,13 @@ function caption(step: TimedStep, { running, ended, elapsed }: Timer) {
 
 export function TimerFace({ step, accent, timer }: { step: TimedStep; accent: Accent; timer: Timer }) {
   // On a short phone it shrinks, to stay in view under the instruction.
-  const diameter = useWindowDimensions().height < 700 ? 128 : 220;
+  const isShort = useWindowDimensions().height < 700;
+  const diameter = isShort ? 128 : 240;
+  const colors = useColors();
   const left = formatCountdown(timer.seconds - timer.elapsed);
   useAnnouncement(timer.ended ? ending : null);
   return (
-    <Column centred gap="sm" style={styles.face}>
+    <Column centred gap={isShort ? 'sm' : 'md'} style={!isShort && styles.roomy}>
       {timer.running && <KeepAwake />}
       {step.kind === 'breathing' ? (
         <BreathingOrb
@@ -45,16 +48,24 @@ export function TimerFace({ step, accent, timer }: { step: TimedStep; accent: Ac
           diameter={diameter}
         />
       ) : (
-        <ProgressRing
-          label={`${left} left`}
-          fraction={timer.elapsed / timer.seconds}
-          accent={accent}
-          diameter={diameter}
+        <View
+          style={[
+            styles.dial,
+            !isShort && styles.rimmed,
+            { backgroundColor: colors.card, boxShadow: colors.shadow },
+          ]}
         >
-          <Text variant="display" maxFontSizeMultiplier={1}>
-            {left}
-          </Text>
-        </ProgressRing>
+          <ProgressRing
+            label={`${left} left`}
+            fraction={timer.elapsed / timer.seconds}
+            accent={accent}
+            diameter={diameter}
+          >
+            <Text variant={isShort ? 'title' : 'display'} maxFontSizeMultiplier={1.4}>
+              {left}
+            </Text>
+          </ProgressRing>
+        </View>
       )}
       <Text variant="small" ink="muted" centred>
         {caption(step, timer)}
@@ -63,4 +74,8 @@ export function TimerFace({ step, accent, timer }: { step: TimedStep; accent: Ac
   );
 }
 
-const styles = StyleSheet.create({ face: { marginTop: space.sm } });
+const styles = StyleSheet.create({
+  roomy: { marginTop: space.xxl },
+  dial: { borderRadius: radius.round },
+  rimmed: { padding: space.sm },
+});

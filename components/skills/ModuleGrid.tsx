@@ -22,26 +22,27 @@ export function ModuleGrid() {
         const accent = moduleAccents[id];
         const progress = moduleProgress(id, summary);
         return (
-          <Card
-            key={id}
-            accent={accent}
-            aria-label={`${title}, ${progress.label}`}
-            onPress={() => router.push(`/module/${id}`)}
-            style={styles.module}
-          >
-            <ProgressRing accent={accent} {...progress}>
-              <Icon name={icon} ink={accent} />
-            </ProgressRing>
-            <View style={styles.title}>
-              <Text variant="strong" centred>
-                {/* A word a line, so that a card asks for no more width than its longest word. */}
-                {title.replace(' ', '\n')}
+          <View key={id} style={styles.cell}>
+            <Card
+              accent={accent}
+              aria-label={`${title}, ${progress.label}`}
+              onPress={() => router.push(`/module/${id}`)}
+              style={styles.module}
+            >
+              <ProgressRing accent={accent} {...progress}>
+                <Icon name={icon} ink={accent} />
+              </ProgressRing>
+              <View style={styles.title}>
+                <Text variant="strong" centred>
+                  {/* A word a line, so that a card asks for no more width than its longest word. */}
+                  {title.replace(' ', '\n')}
+                </Text>
+              </View>
+              <Text variant="small" ink="muted" centred>
+                {progress.label}
               </Text>
-            </View>
-            <Text variant="small" ink="muted" centred>
-              {progress.label}
-            </Text>
-          </Card>
+            </Card>
+          </View>
         );
       })}
     </View>
@@ -49,11 +50,11 @@ export function ModuleGrid() {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.md / 2 },
+  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: space.md / 2 },
   module: {
     flexGrow: 1,
-    minWidth: '47%',
-    maxWidth: '100%',
+
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.lg,

@@ -1,6 +1,7 @@
 // What there is to know of a skill before practising it: when to use it, an example, and its steps.
 import { StyleSheet, View } from 'react-native';
 
+import { Cautions } from '@/components/practice/Cautions';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Heading } from '@/components/ui/Heading';
@@ -31,6 +32,7 @@ export function SkillGuide({ skill }: { skill: Skill }) {
         </Column>
       </Card>
       <Section title="The steps">
+        <Cautions skill={skill} />
         <Card>
           <Column role="list" gap="lg">
             {skill.steps.map(({ title, text }, index) => (

@@ -14,12 +14,11 @@ import { masteryLabels } from '@/content/mastery';
 import type { Skill } from '@/types/skill';
 
 import { useMayPractise } from './useMayPractise';
-import { useMayRead } from './useMayRead';
 
 export function SkillList({ skills }: { skills: readonly Skill[] }) {
   const totals = useSummary()?.skills;
   const mayPractise = useMayPractise();
-  const mayRead = useMayRead();
+
   return (
     <RowGroup>
       {skills.map((skill) => (
@@ -28,7 +27,6 @@ export function SkillList({ skills }: { skills: readonly Skill[] }) {
           skill={skill}
           practices={totals?.[skill.id]?.practices ?? 0}
           locked={!mayPractise(skill)}
-          opens={mayRead(skill)}
         />
       ))}
     </RowGroup>
@@ -39,11 +37,12 @@ interface RowProps {
   skill: Skill;
   practices: number;
   locked: boolean;
-  opens: boolean;
 }
 
-function SkillRow({ skill, practices, locked, opens }: RowProps) {
+function SkillRow({ skill, practices, locked }: RowProps) {
   const accent = moduleAccents[skill.module];
+  // After premium lapses, a person's own practices are still theirs to read.
+  const opens = !locked || practices > 0;
   return (
     <Row
       icon={skill.icon}

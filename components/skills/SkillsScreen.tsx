@@ -29,7 +29,7 @@ export function SkillsScreen() {
     >
       <SearchField
         label="Search skills"
-        placeholder="Search a skill or a feeling"
+        placeholder="Skill or feeling"
         value={typed}
         onChangeText={setTyped}
         onFocus={prepareSearch}

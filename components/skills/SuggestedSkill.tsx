@@ -37,7 +37,7 @@ export function SuggestedSkill() {
       <Row
         icon={skill.icon}
         accent={moduleAccents[skill.module]}
-        title={`You might try ${skill.title}`}
+        title={skill.title}
         subtitle={suggestionReasons[suggestion.reason]}
         onPress={() => router.push(`/skill/${skill.id}`)}
       />

@@ -10,12 +10,15 @@ import { describePlace } from '@/services/practice/draft';
 
 import { useMayPractise } from './useMayPractise';
 
-/** Older ones still wait on their own skill's page. */
+/** Older ones still wait on their own skill's page. A locked one always shows, since its row leads to the Paywall. */
 const mostUnfinished = 2;
 
 export function WaysIn() {
   const mayPractise = useMayPractise();
-  const unfinished = [...useDrafts('practices').underWay].slice(0, mostUnfinished);
+  const unfinished = [...useDrafts('practices').underWay].flatMap(([id, draft], index) => {
+    const skill = findSkill(id);
+    return skill && (index < mostUnfinished || !mayPractise(skill)) ? { skill, draft } : [];
+  });
   return (
     <RowGroup>
       <Row
@@ -24,22 +27,17 @@ export function WaysIn() {
         subtitle="Start from how things are."
         onPress={() => router.push('/need')}
       />
-      {unfinished.map(([id, draft]) => {
-        const skill = findSkill(id);
-        return (
-          skill && (
-            <Row
-              key={id}
-              icon="play-outline"
-              accent={moduleAccents[skill.module]}
-              title={`Continue ${skill.title}`}
-              subtitle={describePlace(draft, skill.steps)}
-              locked={!mayPractise(skill)}
-              onPress={() => router.push(mayPractise(skill) ? `/practice/${id}` : `/skill/${id}`)}
-            />
-          )
-        );
-      })}
+      {unfinished.map(({ skill, draft }) => (
+        <Row
+          key={skill.id}
+          icon="play-outline"
+          accent={moduleAccents[skill.module]}
+          title={`Continue ${skill.title}`}
+          subtitle={describePlace(draft, skill.steps)}
+          locked={!mayPractise(skill)}
+          onPress={() => router.push(mayPractise(skill) ? `/practice/${skill.id}` : `/skill/${skill.id}`)}
+        />
+      ))}
     </RowGroup>
   );
 }

@@ -25,7 +25,7 @@ test('Acceptance 3: a practice rated 4 is saved, mastery is learning and the str
   await inspect(page, 'step-choose');
   await skipTo(page, 'How was that?');
   await tap(page, 'Save practice');
-  await see(page, 'To save, choose how much it helped');
+  await see(page, 'Rate how much it helped first.');
   await inspect(page, 'practice-rating');
   await rate(page, helped, 4);
   await rate(page, /^Intensity/, 2);
@@ -178,6 +178,9 @@ test('signed out, a Crisis skill starts at step 1, and its timers wait for a tap
 
   await page.goto('/crisis/skill/tip-temperature');
   await see(page, 'Cold water on your face slows your heart');
+  await page.goto('/crisis/skill/tip-paced-breathing');
+  await see(page, 'Turning your attention inward');
+  await see(page, 'Step 1 of 5');
   await inspect(page, 'crisis-skill-cautions');
   const { origins } = await page.context().storageState({ indexedDB: true });
   const stored = origins.flatMap(({ localStorage, indexedDB = [] }) => [

@@ -52,9 +52,10 @@ test('a skill is found by search, by need in three taps, and among favourites', 
   await search.fill('zzzz');
   await see(page, 'No skill matches that');
   await inspect(page, 'search-empty');
-  await search.fill('self harm');
+  await search.fill('my husband hits me');
   await see(page, 'Get help now');
   await see(page, 'STOP');
+  await expect(shown(page, /^GIVE$/)).toHaveCount(0);
   await expect(locks(page)).toHaveCount(0);
   await inspect(page, 'search-help');
   await tap(page, 'Get help now');
@@ -102,7 +103,7 @@ test("Home's suggestion follows the latest card and what has helped, and is neve
     await person.has('practices', practice.id, practice);
   }
   await person.signInOn(page);
-  await see(page, 'It may suit your latest card, and it has helped you before.');
+  await see(page, 'A skill that may suit your latest card, and has helped you before.');
   await inspect(page, 'home-suggestion');
   await tap(page, /Check the Facts/);
   await see(page, 'Start practice');
