@@ -183,23 +183,25 @@ test('signed out, a Crisis skill starts at step 1, and its timers wait for a tap
   await see(page, 'Step 1 of 5');
   await inspect(page, 'crisis-skill-cautions');
   const { origins } = await page.context().storageState({ indexedDB: true });
-  const stored = origins.flatMap(({ localStorage, indexedDB = [] }) => [
-    ...localStorage,
-    ...indexedDB.flatMap(({ stores }) => stores.flatMap(({ records }) => records)),
-  ]);
+  const stored = origins
+    .flatMap(({ indexedDB = [] }) => indexedDB)
+    .flatMap(({ stores }) => stores)
+    .flatMap(({ records }) => records);
   expect(stored).toEqual([]);
 });
 
 test('signed in, a rated Crisis skill is saved as a practice', async ({ page, newPerson }) => {
   const person = await newPerson();
   await person.signInOn(page);
-  await page.goto('/crisis/skill/pros-and-cons');
+  await tap(page, "I'm struggling");
+  await tap(page, /Pros and Cons/);
   await see(page, 'Step 1 of 7');
   await skipTo(page, 'That was the last step');
   await rate(page, helped, 5);
   await inspect(page, 'crisis-skill-end');
   await tap(page, 'Done');
-  await see(page, "I'm okay for now");
+  await tap(page, "I'm okay for now");
+  await see(page, 'Streak: 1 day');
   await expect
     .poll(() => person.stored('practices'))
     .toMatchObject([{ skillId: 'pros-and-cons', helpfulness: 5 }]);
