@@ -29,7 +29,7 @@ export function SkillsScreen() {
     >
       <SearchField
         label="Search skills"
-        placeholder="Skill or feeling"
+        placeholder="Search skills"
         value={typed}
         onChangeText={setTyped}
         onFocus={prepareSearch}
