@@ -1,0 +1,33 @@
+// Listens in on a phone's players, and can serve it a two-second file in place of every download.
+import { join } from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+/** Call it before the page opens. The result lists what is playing, the loop first. */
+export async function listenTo(phone: Page) {
+  await phone.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    window.played = new Set();
+    HTMLMediaElement.prototype.play = function () {
+      window.played.add(this);
+      return play.call(this);
+    };
+  });
+  return () =>
+    phone.evaluate(() =>
+      [...window.played]
+        .filter(({ paused, currentTime }) => !paused && currentTime > 0)
+        .map(({ loop, currentTime, duration, volume }) => ({
+          loop,
+          currentTime,
+          seconds: Math.round(duration),
+          volume,
+        })),
+    );
+}
+
+/** Any jump of the clock is a whole number of so short a loop's laps, so `page.clock` can wind a sitting on. */
+export const serveTinyAudio = (phone: Page) =>
+  phone.route('**/api/media/*', (route) =>
+    route.fulfill({ path: join(__dirname, '../../fixtures/tiny.m4a') }),
+  );
