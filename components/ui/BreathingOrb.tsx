@@ -3,6 +3,7 @@ import { breathAt, type BreathPace, type BreathPhase } from '@middlewater/core/b
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
+  cancelAnimation,
   Easing,
   useAnimatedStyle,
   useReducedMotion,
@@ -54,6 +55,8 @@ export function BreathingOrb({ pace, elapsedSeconds, running, accent = 'blue', d
 
   useEffect(() => {
     if (keepsStill) return;
+    // A timing towards the same value would keep the last one's start, and so finish early.
+    cancelAnimation(fullness);
     fullness.set(
       running
         ? withTiming(to, { duration: secondsLeft * 1000, easing: Easing.linear })
