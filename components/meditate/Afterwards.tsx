@@ -32,7 +32,7 @@ export function Afterwards({ playback: { session, soundscape }, sitting, message
       <Column centred gap="lg" style={!useIsCompact() && styles.roomy}>
         <Ring sitting={sitting} accent={accent} soundscape={soundscape} />
         <Text variant="figure" centred>
-          You listened for {listened}
+          You listened for {listened.replace(' ', '\u00A0')}
         </Text>
         <Text ink="muted" centred>
           {message}

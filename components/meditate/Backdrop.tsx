@@ -1,4 +1,4 @@
-// The player's ground: the page, tinted from the top by the soundscape.
+// The player's ground: the page, with the soundscape's tint above and below, like sky and water.
 import type { SoundscapeId } from '@middlewater/core/media';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
@@ -18,6 +18,10 @@ export const accentOf = (soundscape: SoundscapeId | null) => accents[soundscape 
 export function Backdrop({ accent }: { accent: Accent }) {
   const { wash, page } = useColors();
   return (
-    <LinearGradient colors={[wash[accent], page]} locations={[0.15, 0.9]} style={StyleSheet.absoluteFill} />
+    <LinearGradient
+      colors={[wash[accent], page, page, wash[accent]]}
+      locations={[0, 0.3, 0.5, 1]}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }

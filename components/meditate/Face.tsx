@@ -22,7 +22,7 @@ interface Props {
 }
 
 const useWholeSeconds = (sitting: Sitting) => useStore(sitting.state, ({ elapsed }) => Math.floor(elapsed));
-const useDiameter = () => (useIsCompact() ? 132 : 256);
+const useDiameter = () => (useIsCompact() ? 148 : 280);
 
 export function Orb({ sitting, ...look }: Props & { pace: BreathPace }) {
   const { elapsed, phase } = useStore(sitting.state);
@@ -41,15 +41,18 @@ export function Ring({ sitting, accent, soundscape }: Props & { soundscape: Soun
   );
 }
 
-export function TimeLeft({ sitting }: Pick<Props, 'sitting'>) {
+/** Under the orb it is `quiet`, so that the breath's own words lead. */
+export function TimeLeft({ sitting, quiet }: Pick<Props, 'sitting'> & { quiet: boolean }) {
+  const large = useIsCompact() ? 'title' : 'display';
   const left = sitting.timeline.bellAt - useWholeSeconds(sitting);
   const spoken = `${counted(Math.floor(left / 60), 'minute')} ${counted(left % 60, 'second')} left`;
   return (
     <Text
       role="timer"
       aria-label={spoken}
-      variant={useIsCompact() ? 'title' : 'display'}
-      maxFontSizeMultiplier={1.2}
+      variant={quiet ? 'strong' : large}
+      ink={quiet ? 'muted' : 'text'}
+      maxFontSizeMultiplier={quiet ? undefined : 1.4}
     >
       {formatCountdown(left)}
     </Text>

@@ -57,7 +57,7 @@ export function Listening({ playback, sitting, ...settings }: Props) {
           >
             <Icon name={isPlaying ? 'pause' : 'play'} ink="onAccent" size={30} />
           </Press>
-          <SideButton icon="stop-outline" label="End" onPress={playback.player.stop} />
+          <SideButton icon="stop" label="End" onPress={playback.player.stop} />
         </Inline>
       }
     >
@@ -70,7 +70,7 @@ export function Listening({ playback, sitting, ...settings }: Props) {
           ) : (
             <Ring sitting={sitting} accent={accent} soundscape={soundscape} />
           )}
-          <TimeLeft sitting={sitting} />
+          <TimeLeft sitting={sitting} quiet={!!pace} />
           {!isPlaying && <Text ink="muted">Paused</Text>}
           {(captions || !hasVoice) && <Caption sitting={sitting} isSpoken={hasVoice && voiceLevel > 0} />}
         </Column>

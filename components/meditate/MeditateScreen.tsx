@@ -1,6 +1,6 @@
 // The Meditate tab: time listened, and the sessions by kind.
-import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { meditations } from '@/content/meditations';
 

@@ -10,6 +10,7 @@ import { Problem } from '@/components/ui/Notice';
 import type { MeditationSession } from '@/types/meditation';
 
 import { Afterwards } from './Afterwards';
+import { accentOf } from './Backdrop';
 import { Downloading } from './Downloading';
 import { Listening } from './Listening';
 import { Setup } from './Setup';
@@ -42,7 +43,7 @@ function Meditation({ session }: { session: MeditationSession }) {
         sitting={sitting}
         message="However it went, you made room for it. There is no hurry to move on."
       >
-        <Button label="Done" onPress={goBack} />
+        <Button label="Done" accent={accentOf(soundscape)} onPress={goBack} />
       </Afterwards>
     );
   }

@@ -1,9 +1,11 @@
 // A round picture of a soundscape. With none, it is still water.
 import type { SoundscapeId } from '@middlewater/core/media';
 import { LinearGradient } from 'expo-linear-gradient';
+import { use } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { ThemeContext } from '@/components/ui/theme';
 import { soundscapeTints } from '@/constants/soundscapeArt';
 import { radius } from '@/constants/spacing';
 
@@ -54,7 +56,11 @@ export function Scene({ soundscape, diameter }: { soundscape: SoundscapeId | nul
   const name = soundscape ?? 'none';
   const tints = soundscapeTints[name];
   return (
-    <LinearGradient aria-hidden colors={tints.sky} style={styles.round}>
+    <LinearGradient
+      aria-hidden
+      colors={tints.sky}
+      style={[styles.round, use(ThemeContext) === 'dark' && styles.dimmed]}
+    >
       <Svg width={diameter} height={diameter} viewBox="0 0 100 100">
         {layers[name].map(({ d, line }, depth) =>
           line ? (
@@ -75,4 +81,7 @@ export function Scene({ soundscape, diameter }: { soundscape: SoundscapeId | nul
   );
 }
 
-const styles = StyleSheet.create({ round: { borderRadius: radius.round, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  round: { borderRadius: radius.round, overflow: 'hidden' },
+  dimmed: { opacity: 0.75 },
+});

@@ -24,6 +24,11 @@ export function Setup({ playback, choices, onChoose }: Choosing & { playback: Pl
   const { session, player, downloaded, problem } = playback;
   const accent = accentOf(choices.soundscape);
   const start = () => player.start(choices, store);
+  /** A download under way would start the sitting as it was when Play was tapped. */
+  const replan: typeof onChoose = (change) => {
+    player.cancel();
+    onChoose(change);
+  };
   return (
     <Screen
       title={session.title}
@@ -45,15 +50,11 @@ export function Setup({ playback, choices, onChoose }: Choosing & { playback: Pl
       }
     >
       <Card>
-        <LengthPicker
-          minutes={choices.minutes}
-          accent={accent}
-          onChange={(minutes) => onChoose({ minutes })}
-        />
+        <LengthPicker minutes={choices.minutes} accent={accent} onChange={(minutes) => replan({ minutes })} />
       </Card>
       <Card>
         <Heading>Soundscape</Heading>
-        <SoundscapePicker value={choices.soundscape} onChange={(soundscape) => onChoose({ soundscape })} />
+        <SoundscapePicker value={choices.soundscape} onChange={(soundscape) => replan({ soundscape })} />
       </Card>
       <Cautions skill={session} />
       <Sheet open={problem !== null} title="Not on this phone yet" onClose={player.cancel}>

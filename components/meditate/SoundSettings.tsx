@@ -18,7 +18,7 @@ export function SoundSettings({ choices, onChoose, hasSoundscape, children }: Pr
   return (
     <>
       <SideButton icon="options-outline" label="Sound" onPress={() => setOpen(true)} />
-      <Sheet open={open} title="Sound and screen" onClose={() => setOpen(false)}>
+      <Sheet open={open} title="Sound" onClose={() => setOpen(false)}>
         {children}
         <VolumeSlider
           label="Voice volume"

@@ -9,7 +9,7 @@ import { skillsIn } from '@/content/skills';
 import { expect, test } from './support/fixtures';
 import { openTab, see, shown, tap } from './support/gestures';
 import { inspect } from './support/inspect';
-import { listenTo, serveTinyAudio } from './support/sound';
+import { bundleLoaded, listenTo, serveTinyAudio } from './support/sound';
 
 const timer = (phone) => phone.getByRole('timer');
 const locks = (phone) => phone.getByRole('img', { name: 'Locked' });
@@ -207,6 +207,8 @@ test('from Crisis it starts at once with no connection, and is logged only with 
 }) => {
   const playing = await listenTo(page);
   async function listenOffline() {
+    await see(page, "I'm struggling");
+    await bundleLoaded(page);
     await page.context().setOffline(true);
     await tap(page, "I'm struggling");
     await tap(page, /^Crisis meditation/);
@@ -222,14 +224,14 @@ test('from Crisis it starts at once with no connection, and is logged only with 
     await tap(page, 'Close');
   }
 
-  await page.goto('/', { waitUntil: 'networkidle' });
+  await page.goto('/');
   await listenOffline();
   await inspect(page, 'crisis-meditation');
   await tap(page, 'End');
   await inspect(page, 'crisis-meditation-afterwards');
 
   await page.context().setOffline(false);
-  await page.goto('/', { waitUntil: 'networkidle' });
+  await page.goto('/');
   const person = await newPerson();
   await person.signInOn(page);
   await listenOffline();

@@ -31,3 +31,9 @@ export const serveTinyAudio = (phone: Page) =>
   phone.route('**/api/media/*', (route) =>
     route.fulfill({ path: join(__dirname, '../../fixtures/tiny.m4a') }),
   );
+
+/** A phone is installed with its three sounds. A browser must have fetched them before it goes offline. */
+export const bundleLoaded = (phone: Page) =>
+  phone.waitForFunction(
+    () => performance.getEntriesByType('resource').filter(({ name }) => name.endsWith('.m4a')).length >= 3,
+  );
