@@ -14,6 +14,8 @@ import { daysIn, type Period } from './periods';
 // Up to here there are too few weeks to show a course.
 const mostDaysCharted = 14;
 const mostAxisLabels = 7;
+// The height that the charts share out, in points.
+const roomForBars = 190;
 
 function axis(periods: readonly Period[]) {
   const every = Math.ceil(periods.length / mostAxisLabels);
@@ -26,13 +28,13 @@ function axis(periods: readonly Period[]) {
   return html`<div class="axis">!${labels}</div>`;
 }
 
-function row(measure: Measure, { entries }: DiaryExport, periods: readonly Period[]) {
+function row(measure: Measure, { entries }: DiaryExport, chart: string) {
   const average = averageIn(measure, entries);
   return html`<tr>
     <th scope="row">!${nameOf(measure)}</th>
     <td><b>${averageText(measure, entries) ?? notRated}</b></td>
     <td class="soft">${average ? counted(average.days, 'day') : 'not rated'}</td>
-    <td class="chart">!${barChart(measure, periods)}</td>
+    <td class="chart">!${chart}</td>
   </tr>`;
 }
 
@@ -50,10 +52,11 @@ export function averagesTable(diary: DiaryExport, weeks: readonly Period[]) {
           ${isByDay ? 'Day by day' : weekly}${group === 'urge' ? '. Black marks an act.' : ''}
         </td>
       </tr>
-      !${measures.map((measure) => row(measure, diary, periods))}
+      !${measures.map((measure) => row(measure, diary, barChart(measure, periods, isByDay)))}
     </tbody>`;
   });
-  return html`<table class="averages" aria-label="Averages">
+  const barHeight = Math.max(9, Math.floor(roomForBars / diary.measures.length));
+  return html`<table class="averages" aria-label="Averages" style="--bar: ${barHeight}pt">
       <colgroup>
         <col />
         <col class="number" span="2" />

@@ -28,3 +28,7 @@ export function averageText(measure: Measure, entries: Entries) {
   const { mean, days } = average;
   return measure.type === 'yesNo' ? `${Math.round(mean * days)} of ${days}` : mean.toFixed(1);
 }
+
+/** What stands for a week: an urge's peak, or else the average. */
+export const weekFigure = (measure: Measure, entries: Entries) =>
+  measure.group === 'urge' ? peakOf(measure, entries)?.toString() : averageText(measure, entries);

@@ -15,8 +15,8 @@ const passage = (label: string, words: string) =>
   </tr>`;
 
 /** A table, since its heading is then printed again on any page that it runs on to. */
-const passages = (title: string, when: string, rows: string[]) =>
-  html`<table class="words">
+const passages = (title: 'Notes' | 'Look-back', when: string, rows: string[]) =>
+  html`<table class="words ${title.toLowerCase()}">
     <colgroup>
       <col class="names" />
       <col />

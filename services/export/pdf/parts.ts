@@ -28,8 +28,6 @@ export function spanWords({ from, to }: DayRange) {
   return `${formatDay(from, from.slice(0, 4) === to.slice(0, 4) ? 'short' : 'dated')} – ${last}`;
 }
 
-// Beyond this many, rows close up so that a page still holds them.
-const roomyMeasures = 13;
-
-export const page = (measures: readonly Measure[], content: string) =>
-  html`<article class="${measures.length > roomyMeasures ? 'dense' : 'roomy'}">!${content}</article>`;
+/** A dense page closes its rows up, so that they still fit on one sheet. */
+export const page = ({ isDense }: { isDense: boolean }, content: string) =>
+  html`<article class="${isDense ? 'dense' : 'roomy'}">!${content}</article>`;

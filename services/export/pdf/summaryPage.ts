@@ -13,6 +13,7 @@ import type { Period } from './periods';
 import { gridKey } from './weekGrid';
 
 const mostSkills = 6;
+const roomyRows = 13;
 
 function mostUsedSkills({ entries }: DiaryExport) {
   const skills = skillsUsed(entries);
@@ -38,9 +39,10 @@ function about({ withNotes, withLookBacks, madeOn }: DiaryExport) {
     !${gridKey}
     <p>
       <b>Everything here is self-reported.</b> It is not an assessment, and nobody monitors the entries.
-      Scales run from 0 (not at all) to 5 (strongest). Averages leave out days that were not rated, and a
-      yes/no question counts its yeses. Notes ${fate(withNotes)}. Look-backs (chain analyses)
-      ${fate(withLookBacks)}. Made with Middlewater, a self-help app, on ${formatDay(madeOn, 'full')}.
+      Scales run from 0 (none) to 5 (extreme). Averages leave out days that were not rated. For a yes/no
+      question, “5 of 7” means yes on five of the seven days answered. Notes ${fate(withNotes)}. Look-backs
+      (chain analyses) ${fate(withLookBacks)}. Made with Middlewater, a self-help app, on
+      ${formatDay(madeOn, 'full')}.
     </p>
   </footer>`;
 }
@@ -48,7 +50,7 @@ function about({ withNotes, withLookBacks, madeOn }: DiaryExport) {
 export function summaryPage(diary: DiaryExport, weeks: readonly Period[]) {
   const { person, range, entries, measures } = diary;
   return page(
-    measures,
+    { isDense: measures.length > roomyRows },
     html`<header>
         <div>
           <p class="eyebrow">Diary card summary</p>

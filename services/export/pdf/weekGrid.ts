@@ -9,7 +9,7 @@ import { formatDay } from '@/services/wording';
 
 import type { DiaryExport } from '../diaryExport';
 import { skillsUsed, type SkillUse } from '../skillsUsed';
-import { averageText, peakOf } from './figures';
+import { weekFigure } from './figures';
 import { inGroups, nameOf, notRated } from './parts';
 import type { Period } from './periods';
 
@@ -20,11 +20,12 @@ interface Column {
 }
 
 const strongFrom = 3;
-const mostSkillRows = 8;
+export const mostSkillRows = 6;
 const used = '●';
 const slash = '<svg class="slash" viewBox="0 0 10 10" aria-hidden="true"><path d="M0 10L10 0" /></svg>';
 const outsideCell = `<td>${slash}</td>`;
 
+/** For the summary alone: on a week's page, its black sample would look like an act. */
 export const gridKey = html`<ul class="key" aria-label="Key">
   <li><b class="acted">4 acted</b> urge acted on</li>
   <li><span class="sample strong">${strongFrom}</span> rated ${strongFrom} or more</li>
@@ -99,7 +100,7 @@ export function weekGrid({ measures: all, firstWeekday }: DiaryExport, week: Per
     row(
       nameOf(measure),
       columns.map((column) => measureCell(measure, column)),
-      (measure.group === 'urge' ? peakOf : averageText)(measure, week.entries),
+      weekFigure(measure, week.entries),
     );
   const groups = inGroups(all).map((part) =>
     group(part.title, part.group === 'urge' ? 'Peak' : 'Average', part.measures.map(measureRow)),
@@ -114,5 +115,8 @@ export function weekGrid({ measures: all, firstWeekday }: DiaryExport, week: Per
       </thead>
       !${[...groups, group('Skills used', 'Days', skillRows(week, columns))]}
     </table>
-    !${gridKey}`;
+    <small class="caption"
+      >Self-reported, from 0 to 5. Shading marks ${strongFrom} or more. A dash means not rated, which is not
+      the same as 0.</small
+    >`;
 }

@@ -9,7 +9,10 @@ import { actsAndPeaks } from './actsAndPeaks';
 import { ownWords } from './ownWords';
 import { page, spanWords } from './parts';
 import type { Period } from './periods';
-import { weekGrid } from './weekGrid';
+import { mostSkillRows, weekGrid } from './weekGrid';
+import { skillsUsed } from '../skillsUsed';
+
+const roomyRows = 23;
 
 const holdsSomething = ({ entries, lookBacks }: Period) => entries.length + lookBacks.length > 0;
 
@@ -18,8 +21,12 @@ function weekPage(diary: DiaryExport, week: Period) {
   const { entries } = week;
   const cards =
     entries.length > 0 ? [actsAndPeaks(measures, entries, 'shortWeekday'), weekGrid(diary, week)] : [];
+  const rows =
+    measures.length +
+    Math.min(mostSkillRows, skillsUsed(entries).length) +
+    entries.filter(({ note }) => note).length;
   return page(
-    measures,
+    { isDense: rows > roomyRows },
     html`<header>
         <h2>${spanWords(week)}</h2>
         <p class="facts">
