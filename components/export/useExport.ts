@@ -16,6 +16,8 @@ import { pdfDocument } from '@/services/export/pdfDocument';
 const makers = { CSV: csvDocument, PDF: pdfDocument };
 export type Format = keyof typeof makers;
 
+const failure = 'The file could not be shared. Check that this phone has some free space, then try again.';
+
 const afterNextPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 export function useExport(choices: ExportChoices) {
@@ -45,7 +47,7 @@ export function useExport(choices: ExportChoices) {
     counts: { entries: entries.length, lookBacks: lookBacks.length },
     canShare: { CSV: isWhole && hasEntries, PDF: isWhole && (hasEntries || hasLookBacks) },
     making: sharing.busy ? latest : undefined,
-    problem: sharing.problem,
+    problem: sharing.problem && failure,
     share: sharing.run,
   };
 }

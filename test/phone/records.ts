@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Practice } from '@middlewater/core/records/activity';
-import type { DiaryEntry } from '@middlewater/core/records/diary';
+import type { DiaryEntry, DiaryField } from '@middlewater/core/records/diary';
 
 export const entryFor = (date: string, note = '', more: Partial<DiaryEntry> = {}): DiaryEntry => ({
   id: randomUUID(),
@@ -23,5 +23,15 @@ export const practiceOn = (date: string, more: Partial<Practice> = {}): Practice
   completedAt: `${date}T10:05:00.000Z`,
   helpfulness: 4,
   note: '',
+  ...more,
+});
+
+export const fieldFor = (id: string, label: string, more: Partial<DiaryField> = {}): DiaryField => ({
+  id,
+  label,
+  group: 'other',
+  measure: 'scale',
+  retired: false,
+  createdAt: '2024-01-01T00:00:00.000Z',
   ...more,
 });
