@@ -7,6 +7,7 @@ const platform = (name) => ({
   setupFiles: ['<rootDir>/test/native/setup.ts'],
   // These ship as ES modules or as untranspiled source.
   transformIgnorePatterns: ['/node_modules/(?!@?react-native|@?expo|standard-navigation|d3-|internmap)'],
+  transform: { '\\.mjs$': 'babel-jest' },
 });
 
 module.exports = { projects: [platform('ios'), platform('android')], testTimeout: 120_000 };
