@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 
+import { quizQuestions } from '@/content/quiz';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { quizQuestions } from '@/content/quiz';
 
 import { dayFromNumber, eachDay, lastDays } from './days';
 import { pickQuestions, scoreOf, strengthByModule } from './quiz';
