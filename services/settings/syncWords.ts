@@ -1,5 +1,5 @@
 // How syncing stands, in plain words.
-import { isKind } from '@middlewater/core/records/kinds';
+import { isKind, type Kind } from '@middlewater/core/records/kinds';
 
 import type { RecordStore } from '@/services/records/store';
 import type { SyncProgress } from '@/services/sync/sync';
@@ -30,11 +30,21 @@ export function describeSync({ pending, refused, problem, lastSyncedAt }: Status
   return { title: 'Everything is synced', detail, isSettled: true };
 }
 
+const kindNames: Partial<Record<Kind, string>> = {
+  tickets: 'support message',
+  'crisis-events': 'check-in',
+  'diary-fields': 'own diary fields',
+  'replaced-versions': 'Replaced version',
+};
+
 /** A line for each record that the server refused, with its reason. */
 export function describeRefusals(store: RecordStore) {
   const lines = store.exchange.waiting().flatMap(({ kind, key, isRefused }) => {
     if (!isRefused || !isKind(kind)) return [];
-    const name = kind === 'diary' ? `diary card for ${formatDay(key, 'full')}` : kind.replaceAll('-', ' ');
+    const name =
+      kind === 'diary'
+        ? `diary card for ${formatDay(key, 'full')}`
+        : (kindNames[kind] ?? kind.replaceAll('-', ' '));
     return `Your ${name}: ${store.get(kind, key)?.refusal ?? 'The deletion was refused.'}`;
   });
   return [...new Set(lines)].slice(0, 5).join('\n');

@@ -129,3 +129,32 @@ test('turning the lock off takes the owner, and a phone with no passcode is not 
   await expect(lockSwitch(page)).not.toBeChecked();
   await expect(shown(page, 'Middlewater is locked')).toHaveCount(0);
 });
+
+test('a meditation plays on while the app is locked, from Crisis too', async ({ page }) => {
+  const timer = page.getByRole('timer');
+  const pause = page.getByRole('button', { name: 'Pause', exact: true, includeHidden: true });
+  // The timer follows the sound, so it moves only while that plays.
+  async function expectPlaying() {
+    await expect(pause).toBeVisible();
+    await expect(timer).not.toHaveText(await timer.innerText());
+  }
+
+  await tap(page, "I'm struggling");
+  await tap(page, /^Crisis meditation/);
+  await expectPlaying();
+  await leaveAndReturn(page);
+  await expectPlaying();
+  await page.goto('/crisis');
+  await tap(page, /^Crisis meditation/);
+  await expectPlaying();
+
+  await page.goto('/meditation/daily-reset');
+  await unlock(page);
+  await tap(page, 'Play');
+  await expectPlaying();
+  await leaveAndReturn(page);
+  await expectOnlyTheLock(page);
+  await expect(pause).toBeAttached();
+  await unlock(page);
+  await expectPlaying();
+});
