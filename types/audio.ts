@@ -15,6 +15,8 @@ export interface TrackStatus {
 }
 
 export interface Track {
+  /** Hears regularly while it plays, screen on or off, and whenever anything starts or stops it. */
+  listen(onStatus: (status: TrackStatus) => void): void;
   /** Throws when the phone refuses, as iOS does during a call. */
   play(): void;
   pause(): void;
@@ -25,15 +27,12 @@ export interface Track {
   release(): void;
 }
 
-/** Hears several times a second while a track plays, screen on or off, and whenever anything starts or stops it. */
-export type StatusListener = (status: TrackStatus) => void;
-
 export interface AudioOutput {
   /** Must finish before anything plays. */
   prepare(): Promise<void>;
-  open(source: AudioSource, onStatus: StatusListener): Track;
+  open(source: AudioSource): Track;
   /** A track that repeats, keeps the app running in the background, and answers to the lock screen. */
-  openLoop(source: AudioSource, onStatus: StatusListener): Track;
+  openLoop(source: AudioSource): Track;
 }
 
 export type BundledSound = 'bell' | 'room-tone' | 'crisis-resilience';

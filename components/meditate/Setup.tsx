@@ -1,4 +1,6 @@
 // Before a sitting: its length, its soundscape, what to take care over, and Play.
+import { useEffect } from 'react';
+
 import { useRecordStore } from '@/components/data/useRecordStore';
 import { Cautions } from '@/components/practice/Cautions';
 import { Button } from '@/components/ui/Button';
@@ -23,6 +25,8 @@ export function Setup({ playback, choices, onChoose }: Choosing & { playback: Pl
   const store = useRecordStore();
   const { session, player, downloaded, problem } = playback;
   const accent = accentOf(choices.soundscape);
+  useEffect(() => player.warmUp(choices.soundscape), [player, choices.soundscape]);
+
   const start = () => player.start(choices, store);
   /** A download under way would start the sitting as it was when Play was tapped. */
   const replan: typeof onChoose = (change) => {

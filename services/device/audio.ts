@@ -1,23 +1,30 @@
 // Sound through expo-audio. docs/audio.md says how its players behave on each platform.
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 
-import type { AudioOutput, StatusListener, Track } from '@/types/audio';
+import type { AudioOutput, Track, TrackStatus } from '@/types/audio';
 
 // Anyone can read a lock screen, so it never names the session.
 const nowPlaying = { title: 'Quiet time', artist: 'Middlewater' };
+// A sitting paused under Crisis must take the lock screen back from the crisis meditation.
+let onLockScreen: AudioPlayer | undefined;
 
-function trackOf(player: AudioPlayer, onStatus: StatusListener): Track {
-  const updates = player.addListener(
-    'playbackStatusUpdate',
-    ({ isBuffering, duration, didJustFinish, error }) => {
-      // Android calls a player paused while it loads.
-      if (isBuffering && !error) return;
-      // An event can wait in a queue, so these are read afresh.
-      const present = { at: performance.now() / 1000, playing: !player.paused, position: player.currentTime };
-      onStatus({ ...present, duration, finished: didJustFinish, failed: !!error });
-    },
-  );
+function trackOf(player: AudioPlayer): Track {
+  let onStatus: ((status: TrackStatus) => void) | undefined;
+  let latest: TrackStatus | undefined;
+  const updates = player.addListener('playbackStatusUpdate', (event) => {
+    // Android calls a player paused while it loads.
+    if (event.isBuffering && !event.error) return;
+    // An event can wait in a queue, so these are read afresh.
+    const present = { at: performance.now() / 1000, playing: !player.paused, position: player.currentTime };
+    latest = { ...present, duration: event.duration, finished: event.didJustFinish, failed: !!event.error };
+    onStatus?.(latest);
+  });
   return {
+    listen(listener) {
+      onStatus = listener;
+      // A file that would not load said so once, perhaps before anyone listened.
+      if (latest?.failed) void Promise.resolve(latest).then(listener);
+    },
     play: () => player.play(),
     pause: () => player.pause(),
     // With no tolerances given, iOS may land anywhere.
@@ -48,13 +55,19 @@ export const audio: AudioOutput = {
     }),
 
   // Otherwise a cue that ends just as the loop comes round could close iOS's audio session.
-  open: (source, onStatus) => trackOf(createAudioPlayer(source, { keepAudioSessionActive: true }), onStatus),
+  open: (source) => trackOf(createAudioPlayer(source, { keepAudioSessionActive: true })),
 
-  openLoop(source, onStatus) {
+  openLoop(source) {
     const player = createAudioPlayer(source, { updateInterval: 200 });
     player.loop = true;
-    // As a live stream it has no scrubber, which would show the loop's length and not the sitting's.
-    player.setActiveForLockScreen(true, nowPlaying, { isLiveStream: true });
-    return trackOf(player, onStatus);
+    return {
+      ...trackOf(player),
+      play() {
+        player.play();
+        // As a live stream it has no scrubber, which would show the loop's length and not the sitting's.
+        if (onLockScreen !== player) player.setActiveForLockScreen(true, nowPlaying, { isLiveStream: true });
+        onLockScreen = player;
+      },
+    };
   },
 };

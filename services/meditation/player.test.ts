@@ -50,7 +50,7 @@ describe('a sitting', () => {
     expect(audio.loop().volume).toBe(0);
     await audio.pass(10);
     expect(audio.plays.filter(({ source }) => source === 'bell')).toMatchObject([{ at: 1200 }]);
-    expect(audio.tracks.filter(({ released }) => !released)).toEqual([]);
+    expect(audio.unreleased()).toEqual([]);
     expect(await logs()).toMatchObject([
       {
         sessionId: 'daily-reset',
@@ -71,6 +71,19 @@ describe('a sitting', () => {
     expect(said.map(({ from }) => from)).toEqual(cues.map((cue) => cue.start));
     expect(Math.max(...said.map(({ at }, place) => Math.abs(at - cues[place].at)))).toBeLessThanOrEqual(0.25);
     expect(await logs()).toMatchObject([{ listenedSeconds: 5400 }]);
+  });
+
+  it('sounds within the tap once warmed up, and leaves no unused track open', async () => {
+    const { audio, mediaCache, player, start } = await setUp('crisis-resilience');
+    mediaCache.files.add('ocean.m4a');
+    player.warmUp(null)();
+    const leaveSetup = player.warmUp('ocean');
+    await vi.waitFor(() => expect(audio.tracks).toHaveLength(6), 10_000);
+    void start();
+    leaveSetup();
+    expect(audio.sounding()).toEqual(['ocean']);
+    player.stop();
+    expect(audio.unreleased()).toEqual([]);
   });
 
   it('stops the voice in the silence after its cue', async () => {
@@ -213,6 +226,7 @@ describe('downloads', () => {
     const starting = start();
     player.stop();
     await starting;
-    expect(audio.tracks).toEqual([]);
+    expect(audio.plays).toEqual([]);
+    expect(audio.unreleased()).toEqual([]);
   });
 });

@@ -11,6 +11,7 @@ import type { MeditationSession } from '@/types/meditation';
 import type { Services } from '@/types/services';
 
 import { volumesFor, type Choices } from './choices';
+import { createDeck, unload, type Loaded } from './deck';
 import { keepLog } from './log';
 import { startSitting, type Sitting } from './sitting';
 
@@ -27,10 +28,12 @@ interface PlayerState {
 const settled = { downloaded: null, problem: null };
 
 export function createPlayer(
-  { audio, mediaCache, clock, crypto }: Pick<Services, 'audio' | 'mediaCache' | 'clock' | 'crypto'>,
+  services: Pick<Services, 'audio' | 'mediaCache' | 'clock' | 'crypto'>,
   library: Library,
   session: MeditationSession,
 ) {
+  const { clock, crypto } = services;
+  const deck = createDeck(services, library, session.id);
   const state = createStore<PlayerState>(() => ({
     sitting: null,
     soundscape: null,
@@ -60,17 +63,9 @@ export function createPlayer(
     }
   }
 
-  /** With nothing playing, a locked phone would suspend the app between cues. So "None" is a faint room tone. */
-  async function loopFor(soundscape: SoundscapeId | null) {
-    const source = soundscape && (await library.find(soundscape).catch(() => null));
-    return source
-      ? { soundscape, source }
-      : { soundscape: null, source: await mediaCache.bundled('room-tone') };
-  }
-
   const changeSoundscape = (wanted: SoundscapeId | null) =>
     afterFetching([wanted], async (signal) => {
-      const { soundscape, source } = await loopFor(wanted);
+      const { soundscape, source } = await deck.loopFor(wanted);
       if (signal.aborted) return;
       state.getState().sitting?.changeLoop(source);
       state.setState({ soundscape });
@@ -85,41 +80,43 @@ export function createPlayer(
     else void changeSoundscape(null);
   }
 
-  async function begin(choices: Choices, store: RecordStore | null, signal: AbortSignal) {
-    const [{ soundscape, source: loop }, voice, bell] = await Promise.all([
-      loopFor(choices.soundscape),
-      library.find(session.id),
-      mediaCache.bundled('bell'),
-      audio.prepare(),
-    ]);
-    if (signal.aborted) return;
+  function begin({ soundscape, ...tracks }: Loaded, choices: Choices, store: RecordStore | null) {
     state.getState().sitting?.end();
-    const sitting = startSitting(audio, {
+    const sitting = startSitting({
       timeline: buildTimeline(session, choices.minutes),
-      sources: { loop, voice, bell },
+      tracks,
       volumes: volumesFor(session, choices),
       onUnplayable,
     });
-    state.setState({ sitting, soundscape, hasVoice: voice !== null });
+    state.setState({ sitting, soundscape, hasVoice: tracks.voice !== null });
     if (!store) return;
     const date = wallTime(clock.now(), clock.timeZone()).day;
     const log = { id: crypto.uuid(), sessionId: session.id, plannedMinutes: choices.minutes, date };
     keepLog(store, sitting, () => ({ ...log, soundscapeId: state.getState().soundscape }));
   }
 
+  function startAfter(downloads: (MediaId | null)[], choices: Choices, store: RecordStore | null) {
+    const waiting = deck.takeWaiting(choices.soundscape);
+    return afterFetching(waiting ? [] : downloads, async (signal) => {
+      const loaded = waiting ?? (await deck.load(choices.soundscape));
+      if (signal.aborted) unload(loaded);
+      else begin(loaded, choices, store);
+    });
+  }
+
   return {
     state,
+    warmUp: deck.warmUp,
     changeSoundscape,
     /** Gives up a download, or a start that has not made a sound yet. */
     cancel,
 
     /** With no store, nothing is logged. */
     start: (choices: Choices, store: RecordStore | null) =>
-      afterFetching([session.id, choices.soundscape], (signal) => begin(choices, store, signal)),
+      startAfter([session.id, choices.soundscape], choices, store),
 
     /** Plays whatever is on the phone already. */
-    startWithoutDownload: (choices: Choices, store: RecordStore | null) =>
-      afterFetching([], (signal) => begin(choices, store, signal)),
+    startWithoutDownload: (choices: Choices, store: RecordStore | null) => startAfter([], choices, store),
 
     /** Keeps it paused until the returned function is called, even when the phone resumes it after a call. */
     hold() {

@@ -4,7 +4,7 @@ import { heardBetween, type LoopReading } from '@middlewater/core/listening';
 import { fadeAt, type Timeline } from '@middlewater/core/meditationTimeline';
 import { createStore } from 'zustand/vanilla';
 
-import type { AudioOutput, AudioSource, Track, TrackStatus } from '@/types/audio';
+import type { AudioSource, Track, TrackStatus } from '@/types/audio';
 
 import { createNarrator } from './narrator';
 
@@ -18,9 +18,15 @@ export interface SittingState {
   elapsed: number;
 }
 
+export interface Tracks {
+  loop: Track;
+  bell: Track;
+  voice: Track | null;
+}
+
 interface Plan {
   timeline: Timeline;
-  sources: { loop: AudioSource; bell: AudioSource; voice: AudioSource | null };
+  tracks: Tracks;
   volumes: Volumes;
   onUnplayable(part: 'voice' | 'loop'): void;
 }
@@ -39,24 +45,16 @@ function tryToPlay(track: Track) {
   }
 }
 
-export function startSitting(audio: AudioOutput, plan: Plan) {
-  const { timeline, sources, onUnplayable } = plan;
+export function startSitting(plan: Plan) {
+  const { timeline, onUnplayable } = plan;
+  const { loop, bell, voice } = plan.tracks;
+  const narrator = voice && createNarrator(voice, timeline);
   const state = createStore<SittingState>(() => ({ phase: 'paused', elapsed: 0 }));
   const isOver = () => state.getState().phase === 'over';
   let { volumes } = plan;
   let lastHeard: LoopReading | undefined;
   let rungFor = 0;
   let isReleased = false;
-
-  const loop = audio.openLoop(sources.loop, follow);
-  const bell = audio.open(sources.bell, ({ finished }) => finished && end());
-  const narrator =
-    sources.voice === null
-      ? undefined
-      : createNarrator(
-          audio.open(sources.voice, ({ failed }) => failed && onUnplayable('voice')),
-          timeline,
-        );
 
   function follow({ playing, duration, failed, ...reading }: TrackStatus) {
     const heard = lastHeard ? heardBetween(lastHeard, reading, duration) : 0;
@@ -108,6 +106,9 @@ export function startSitting(audio: AudioOutput, plan: Plan) {
     for (const part of [narrator, bell, loop]) part?.release();
   }
 
+  loop.listen(follow);
+  bell.listen(({ finished }) => finished && end());
+  voice?.listen(({ failed }) => failed && onUnplayable('voice'));
   setVolumes(volumes);
   play();
 

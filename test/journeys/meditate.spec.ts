@@ -10,6 +10,7 @@ import { expect, test } from './support/fixtures';
 import { openTab, see, shown, tap } from './support/gestures';
 import { inspect } from './support/inspect';
 import { bundleLoaded, listenTo, serveTinyAudio } from './support/sound';
+import { leaveAndReturn, turnOnLock, unlock } from './support/system';
 
 const timer = (phone) => phone.getByRole('timer');
 const locks = (phone) => phone.getByRole('img', { name: 'Locked' });
@@ -242,4 +243,31 @@ test('from Crisis it starts at once with no connection, and is logged only with 
   await expect
     .poll(() => person.stored('meditation-logs'))
     .toMatchObject([{ sessionId: 'crisis-resilience', soundscapeId: null }]);
+});
+
+test('the sound goes on behind the app lock, and downloads leave with the account', async ({
+  page,
+  newPerson,
+}) => {
+  const playing = await listenTo(page);
+  await serveTinyAudio(page);
+  await (await newPerson()).signInOn(page);
+  await turnOnLock(page);
+  await openSession(page, dailyReset.title);
+  await playUntilItCounts(page);
+  await leaveAndReturn(page);
+  await see(page, 'Middlewater is locked');
+  await expect.poll(async () => (await playing())[0]).toMatchObject({ loop: true });
+  await unlock(page);
+  await tap(page, 'Pause');
+  await tap(page, 'Go back');
+
+  expect(await cached(page)).toBe(2);
+  await tap(page, 'Settings');
+  await tap(page, 'Sign out');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Sign out/ })
+    .click();
+  await expect.poll(() => cached(page)).toBe(0);
 });

@@ -6,7 +6,8 @@ export function createTestAudio() {
   const faults = { inCall: false };
   let now = 0;
 
-  function open(source, onStatus, loops) {
+  function open(source, loops) {
+    let onStatus;
     const duration = loops ? 96 : source === 'bell' ? 9 : 1000;
     const track = {
       source,
@@ -15,6 +16,7 @@ export function createTestAudio() {
       position: 0,
       volume: 1,
       released: false,
+      listen: (listener) => void (onStatus = listener),
       report: (more) =>
         onStatus({
           at: now,
@@ -56,9 +58,10 @@ export function createTestAudio() {
     plays,
     faults,
     prepare: async () => undefined,
-    open: (source, onStatus) => open(source, onStatus, false),
-    openLoop: (source, onStatus) => open(source, onStatus, true),
+    open: (source) => open(source, false),
+    openLoop: (source) => open(source, true),
     loop: () => tracks.findLast(({ loops }) => loops),
+    unreleased: () => tracks.filter(({ released }) => !released),
     sounding: () => tracks.filter(({ playing }) => playing).map(({ source }) => source),
 
     async pass(seconds, every = 0.25) {
