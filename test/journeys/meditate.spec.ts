@@ -194,7 +194,7 @@ test('a sitting that the app is killed in keeps its seconds', async ({ page, new
   await person.signInOn(page);
   await openSession(page, dailyReset.title);
   await playUntilItCounts(page);
-  await page.clock.fastForward('02:00');
+  await page.clock.fastForward('02:05');
   await expect(timer(page)).toHaveText(/^7:[0-4]/);
   expect(await person.stored('meditation-logs')).toEqual([]);
   await page.goto('/meditate');
