@@ -1,6 +1,7 @@
 // What the database and the logs can show, who can reach whose rows, and what a deletion leaves.
 import { createHash, randomUUID } from 'node:crypto';
 
+import { crisisEvent } from '@middlewater/core/records/activity';
 import { decodeJwt } from 'jose';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
@@ -52,6 +53,30 @@ describe('at rest', () => {
       expect(secrets.filter((secret) => shows(place, secret))).toEqual([]);
       expect(place).not.toMatch(new RegExp(`\\b${server.codeFor(email)}\\b`));
     }
+  });
+
+  test('sizes give away neither what was chosen in a crisis nor whether an urge was acted on', async () => {
+    const { user, put } = await server.signIn();
+    const causes = [
+      { trigger: 'manual', diaryEntryId: null },
+      { trigger: 'diary', diaryEntryId: randomUUID() },
+    ];
+    for (const choice of crisisEvent.shape.choice.options) {
+      for (const cause of causes) {
+        const id = randomUUID();
+        await put(`/crisis-events/${id}`, writeOf({ id, date, triggeredAt: clock.now(), choice, ...cause }));
+      }
+    }
+    const acted = { urges: { selfHarm: { level: 5, acted: true } }, crisisFlag: true };
+    await put(`/diary/${date}`, writeOf({ ...entry(date), ...acted }));
+    await put('/diary/2027-01-04', writeOf(entry('2027-01-04')));
+
+    const sizes = `select kind, count(*)::int as records, count(distinct length(body))::int as sizes
+      from records where account_id = '${user.id}' group by kind order by kind`;
+    expect(await queryAll(server.databaseUrl, sizes)).toEqual([
+      { kind: 'crisis-events', records: 10, sizes: 1 },
+      { kind: 'diary', records: 2, sizes: 1 },
+    ]);
   });
 
   test('a failure is logged without its message, which may quote an address', async () => {

@@ -7,8 +7,17 @@ import { seal, unseal } from '../encryption/cipher';
 
 const labelOf = (owner: Owner, kind: string, key: string) => `${owner.id}/${kind}/${key}`;
 
+const paddingStep = 256;
+
+/** An exact length would tell `okay` from `calledLine`, or `true` from `false`. JSON ignores the spaces. */
+function padded(json: string) {
+  const bytes = Buffer.alloc(Math.ceil(Buffer.byteLength(json) / paddingStep) * paddingStep, ' ');
+  bytes.write(json);
+  return bytes;
+}
+
 export const sealData = (owner: Owner, kind: string, key: string, data: Revision['data']) =>
-  data && seal(owner.key, labelOf(owner, kind, key), JSON.stringify(data));
+  data && seal(owner.key, labelOf(owner, kind, key), padded(JSON.stringify(data)));
 
 export const openRecord = (owner: Owner, { kind, key, body, ...row }: RecordRow): ServerRecord => ({
   kind,
