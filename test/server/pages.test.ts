@@ -39,7 +39,7 @@ test('deleting takes the mailed code and the typed word, and a slip in either lo
   );
   expect((await call('GET', '/account')).status).toBe(200);
 
-  expect(await submit({ email, code, confirmation: 'Delete ' })).toMatchObject(page(200, 'is deleted'));
+  expect(await submit({ email, code, confirmation: 'Delete. ' })).toMatchObject(page(200, 'is deleted'));
   expect((await call('GET', '/account')).body.code).toBe('account_deleted');
 });
 

@@ -1,6 +1,6 @@
 // Takes a posted deletion form, and gives the page that comes next.
+import { confirmsDeletion } from '@middlewater/core/deletion';
 import { email, problemWith, signInCode } from '@middlewater/core/fields';
-import { plainText } from '@middlewater/core/typedText';
 
 import { addressStep, confirmStep, deletedPage, noAccountPage, type DeletionForm } from './deletionPages';
 import { findAccount } from '../account/accounts';
@@ -18,10 +18,9 @@ export async function nextDeletionStep(context: Context, typed: DeletionForm, ip
     return { status: 200, page: confirmStep({ email: address }) };
   }
 
-  const isConfirmed = plainText(typed.confirmation ?? '').toUpperCase() === 'DELETE';
   const problems = {
     code: problemWith(signInCode, typed.code),
-    confirmation: isConfirmed ? undefined : 'Type the word DELETE.',
+    confirmation: confirmsDeletion(typed.confirmation ?? '') ? undefined : 'Type the word DELETE.',
   };
   if (problems.code || problems.confirmation) return { status: 400, page: confirmStep(typed, problems) };
 
