@@ -122,7 +122,10 @@ test.each(['a@example.com\r\nBcc: b@example.com', 'a@example.com, b@example.com'
 
 test('other content types, odd queries and odd forms', async () => {
   const headers = { 'content-type': 'text/xml' };
-  expect((await server.request('POST', '/auth/request', { body: '<a/>', headers })).status).toBe(415);
+  expect(await server.request('POST', '/auth/request', { body: '<a/>', headers })).toMatchObject({
+    status: 415,
+    body: { code: 'invalid', message: expect.stringMatching(/^content-type: /) },
+  });
   for (const query of ['since=a&since=b', 'since=%00', 'since=-1']) {
     expect((await me.call('GET', `/sync?${query}`)).status).toBe(400);
   }

@@ -52,6 +52,7 @@ function toApiError(error: FastifyError): ApiError {
   }
   if (status === 413)
     return new ApiError('too_large', `body: Send at most ${limits.requestBytes / 1024} KB.`);
+  if (status === 415) return new ApiError('invalid', 'content-type: Send application/json.', { status });
   if (status < 500) return new ApiError('invalid', error.message, { status });
   return new ApiError('unavailable', "The server can't answer just now. Try again shortly.", {
     cause: error,
