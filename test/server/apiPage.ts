@@ -101,7 +101,8 @@ export async function apiPage(routes) {
       ],
     ),
     '## Errors',
-    'An error is `{ code, message }`. Where HTTP has a more exact status for `invalid`, such as 415 or 416, that is used.',
+    'An error is `{ code, message }`. Where HTTP has a more exact status for `invalid`, such as 415 or 416, that is used. ' +
+      'A request that is not valid HTTP, or whose headers are too long, gets a `message` and no `code`.',
     table(
       ['Code', 'Status', 'Meaning'],
       Object.entries(statusOf).map(([name, status]) => [code(name), status, errorMeanings[name]]),
@@ -110,6 +111,13 @@ export async function apiPage(routes) {
     routes.filter(({ method, schema }) => method !== 'HEAD' && schema?.summary).map(routeSection),
     '## Kinds of record',
     "Fields that the server doesn't know are kept and returned, except inside a diary card's `emotions` and `urges`.",
+    "A key must agree with its data: a diary card's or quiz attempt's `date`, a milestone's `kind` followed by " +
+      "`-` and its `module` if it has one, and any other record's `id`. A Replaced version's key is the losing " +
+      "write's `mutationId`.",
+    '`baseVersion` is the `version` that an edit started from, or 0. [Sync](sync.md#conflicts) says what counts as a ' +
+      'conflict. A deletion with no `supersedes` takes the Replaced versions older than its `baseVersion`. So that ' +
+      'it can take them all, a write with no `supersedes` that becomes one moves the winner to a new `version`. An ' +
+      'edit of either version of that winner is no conflict.',
     kindNames.map(kindSection),
   ];
   return format(blocks.flat(Infinity).join('\n\n'), {

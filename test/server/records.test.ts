@@ -89,10 +89,24 @@ describe('a conflict', () => {
 
   test('lost by the new write leaves the record alone, and keeps the write', async () => {
     const { record } = await save(card('later', { updatedAt: at(2) }));
-    const answer = await save(card('earlier', { updatedAt: at(1) }));
+    const answer = await save(card('earlier', { updatedAt: at(1), supersedes: [] }));
     expect(answer).toMatchObject({ record, replaced: { data: { note: 'earlier' } } });
     expect(await history()).toEqual(['earlier']);
   });
+
+  test.each([1, 3, 5])(
+    "lost by writes with no lineage leaves the winner's version %i current",
+    async (baseVersion) => {
+      const { record } = await save(card('later', { updatedAt: at(5) }));
+      expect((await save(card('one', { updatedAt: at(1) }))).record).toEqual({ ...record, version: 3 });
+      expect((await save(card('two', { updatedAt: at(1) }))).record).toEqual({ ...record, version: 5 });
+      const answer = await save(card('edited', { baseVersion, updatedAt: at(2) }));
+      expect(answer).toMatchObject({ record: { data: { note: 'edited' } }, replaced: null });
+
+      await save(card('stale', { baseVersion, updatedAt: at(1) }));
+      expect(await history()).toEqual(['one', 'two', 'stale']);
+    },
+  );
 
   test('is seen from the lineage, even where the base matches by chance', async () => {
     await save(card('unseen', { updatedAt: at(1) }));
@@ -176,7 +190,7 @@ describe('a deletion', () => {
     ['loses', { updatedAt: at(2) }, { note: 'winner' }],
   ])('that %s takes exactly the Replaced versions that it lists', async (_, fields, data) => {
     const [seen] = await withHistory('seen', 'unseen');
-    const [winner] = (await me.sync()).records;
+    const winner = (await me.sync()).records.at(-1);
     const supersedes = data ? [seen] : [winner.mutationId, seen];
     expect((await save(writeOf(null, { ...fields, supersedes }))).record).toMatchObject({ data });
     expect(await history()).toEqual(['unseen']);
@@ -195,6 +209,16 @@ describe('a deletion', () => {
     await save(card('unseen', { updatedAt: at(1) }));
     await save(writeOf(null, { baseVersion: record.version }));
     expect(await history()).toEqual(['unseen']);
+  });
+
+  test.each([
+    [1, ['first', 'second']],
+    [3, ['second']],
+    [5, []],
+  ])('with no list, from version %i of an entry that won twice, leaves %j', async (baseVersion, left) => {
+    await withHistory('first', 'second');
+    expect((await save(writeOf(null, { baseVersion }))).record.data).toBeNull();
+    expect(await history()).toEqual(left);
   });
 
   test('keeps an edit that it had not seen', async () => {
@@ -220,7 +244,7 @@ describe('a deletion', () => {
 
   test('of a Replaced version is final', async () => {
     const [key] = await withHistory('gone');
-    const { data } = (await me.sync()).records.at(-1);
+    const [{ data }] = (await me.sync()).records;
     const { record } = await save(writeOf(null), `/replaced-versions/${key}`);
     await save(writeOf(data, { baseVersion: record.version }), `/replaced-versions/${key}`);
     expect(await history()).toEqual([]);

@@ -4,8 +4,13 @@ import { Migrator } from 'kysely';
 import type { Database } from './connect';
 import * as tables from './migrations/0001-tables';
 import * as hotPaths from './migrations/0002-hot-paths';
+import * as firstVersions from './migrations/0003-first-versions';
 
-const migrations = { '0001-tables': tables, '0002-hot-paths': hotPaths };
+const migrations = {
+  '0001-tables': tables,
+  '0002-hot-paths': hotPaths,
+  '0003-first-versions': firstVersions,
+};
 
 export async function migrate({ query }: Database) {
   const migrator = new Migrator({ db: query, provider: { getMigrations: async () => migrations } });

@@ -28,7 +28,13 @@ export interface Tables {
     supersedes: string[] | null;
     body: Buffer | null;
   };
-  mutations: { account_id: string; kind: string; key: string; mutation_id: string };
+  mutations: {
+    account_id: string;
+    kind: string;
+    key: string;
+    mutation_id: string;
+    first_version: number | null;
+  };
   sessions: { id: string; account_id: string; generation: number; token_hash: Buffer; expires_at: Date };
   subscriptions: { id_hash: Buffer; account_id: string; expires_at: Date; stated_at: Date };
   ticket_mail: { account_id: string; key: string; due_at: Generated<Date | null> };

@@ -1,6 +1,6 @@
 // One account's records, within a transaction.
 import type { Kind } from '@middlewater/core/records/kinds';
-import type { Revision } from '@middlewater/core/records/wire';
+import type { Revision, ServerRecord } from '@middlewater/core/records/wire';
 
 import { openRecord, sealData } from './sealing';
 import type { Owner } from '../account/accounts';
@@ -11,6 +11,12 @@ export type AccountRecords = ReturnType<typeof accountRecords>;
 export function accountRecords(transaction: Transaction, owner: Owner) {
   const ofKind = (kind: Kind) =>
     transaction.selectFrom('records').selectAll().where('account_id', '=', owner.id).where('kind', '=', kind);
+  const mutationOf = ({ kind, key, mutationId }: ServerRecord) => ({
+    account_id: owner.id,
+    kind,
+    key,
+    mutation_id: mutationId,
+  });
 
   return {
     async find(kind: Kind, key: string) {
@@ -46,6 +52,29 @@ export function accountRecords(transaction: Transaction, owner: Owner) {
         .onConflict((conflict) => conflict.columns(['account_id', 'kind', 'key']).doUpdateSet(content))
         .execute();
       return openRecord(owner, row);
+    },
+
+    /** Moves a record, unchanged, to the account's next version. */
+    async renumber(kind: Kind, record: ServerRecord): Promise<ServerRecord> {
+      await transaction
+        .updateTable('mutations')
+        .set({ first_version: record.version })
+        .where((row) => row.and(mutationOf(record)))
+        .where('first_version', 'is', null)
+        .execute();
+      return this.store(kind, record.key, record);
+    },
+
+    /** Whether the record has only been renumbered since that version. */
+    async isUnchangedSince(record: ServerRecord, version: number) {
+      if (version === 0 || version >= record.version) return version === record.version;
+      const renumbered = await transaction
+        .selectFrom('mutations')
+        .select('first_version')
+        .where((row) => row.and(mutationOf(record)))
+        .where('first_version', '<=', version)
+        .executeTakeFirst();
+      return renumbered !== undefined;
     },
 
     /** Remembers a write, and says whether this is the first time that it has come. */

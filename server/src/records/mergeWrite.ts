@@ -63,13 +63,16 @@ export function mergeWrite(context: Context, accountId: string, kind: Kind, key:
       await queueTicket(transaction, accountId, key);
     }
 
-    const { writeStands, loser } = merge(kind, stored, write);
+    const isCurrent = stored && (await records.isUnchangedSince(stored, write.baseVersion));
+    const baseVersion = isCurrent ? stored.version : write.baseVersion;
+    const { writeStands, loser } = merge(kind, stored, { ...write, baseVersion });
     if (write.data === null && ruleOf(kind).keepsLoser) {
       await deleteHistory(records, kind, key, write, writeStands);
     }
     // The loser goes first, so that a phone which has pulled the winner has its history too.
     const replaced = loser && (await keepLoser(records, kind, key, loser));
-    const record = stored && !writeStands ? stored : await records.store(kind, key, write);
-    return { record, replaced };
+    if (!stored || writeStands) return { record: await records.store(kind, key, write), replaced };
+    // With no lineage, a base above the loser's version is a client's only way to say that it has seen the loser.
+    return { record: loser && !write.supersedes ? await records.renumber(kind, stored) : stored, replaced };
   });
 }
