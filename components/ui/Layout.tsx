@@ -11,9 +11,7 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = 'md', centred, fill, style, ...rest }: Props) {
-  return (
-    <View style={[{ gap: space[gap] }, centred && styles.across, fill && styles.fill, style]} {...rest} />
-  );
+  return <View style={[gaps[gap], centred && styles.across, fill && styles.fill, style]} {...rest} />;
 }
 
 interface InlineProps extends Props {
@@ -32,6 +30,10 @@ export function Inline({ gap = 'sm', centred, wrap, spread, style, ...rest }: In
     />
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center' },

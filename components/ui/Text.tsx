@@ -1,10 +1,11 @@
 // All text goes through here, so that it takes its size and colour from the tokens.
+import { use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
-import type { Ink } from '@/constants/colors';
+import { themes, type Colors, type Ink } from '@/constants/colors';
 import { typography, type TextVariant } from '@/constants/typography';
 
-import { useColors } from './theme';
+import { ThemeContext } from './theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -15,7 +16,7 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', ink = 'text', centred, fill, style, ...rest }: Props) {
-  const color = useColors()[ink];
+  const inks = inkStyles[use(ThemeContext)];
   return (
     <NativeText
       style={[
@@ -23,7 +24,7 @@ export function Text({ variant = 'body', ink = 'text', centred, fill, style, ...
         styles[variant],
         centred && styles.centred,
         fill && styles.fill,
-        { color },
+        inks[ink],
         style,
       ]}
       // A browser drops the limit, so the large-text pictures read it from here.
@@ -39,3 +40,8 @@ const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
   fill: { flex: 1 },
 });
+
+// Made once, since a screen can hold hundreds of texts.
+const inksOf = ({ wash: _, ...colors }: Colors) =>
+  StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([ink, color]) => [ink, { color }])));
+const inkStyles = { light: inksOf(themes.light), dark: inksOf(themes.dark) };

@@ -1,10 +1,11 @@
 // The real services whose Expo modules need nothing that only a phone has.
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 
 import type { Services } from '@/types/services';
 
+import { clock } from './clock';
 import { cryptography } from './cryptography';
 import { haptics } from './haptics';
 import { onBackground, onForeground, onInactive, onOnline } from './signals';
@@ -12,7 +13,7 @@ import { onBackground, onForeground, onInactive, onOnline } from './signals';
 export const portableServices = {
   fetch: (url, init) => fetch(url, init),
   crypto: cryptography,
-  clock: { now: () => new Date(), timeZone: () => getCalendars()[0].timeZone ?? 'UTC' },
+  clock,
   region: () => getLocales()[0].regionCode,
   onOnline,
   onForeground,
