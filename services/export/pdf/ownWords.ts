@@ -4,7 +4,7 @@ import { html } from 'ghtml';
 
 import { formatDay } from '@/services/wording';
 
-import { spanWords } from './parts';
+import { dayInWeek, spanWords } from './parts';
 import type { Period } from './periods';
 
 // White space inside the cell would be printed.
@@ -42,7 +42,7 @@ const lookBack = ({ date, answers }: ChainAnalysis) =>
 export function ownWords(week: Period) {
   const notes = week.entries
     .filter(({ note }) => note.trim())
-    .map(({ date, note }) => passage(formatDay(date, 'medium'), note));
+    .map(({ date, note }) => passage(dayInWeek(date), note));
   return (
     (notes.length > 0 ? passages('Notes', spanWords(week), notes) : '') +
     week.lookBacks.map(lookBack).join('')

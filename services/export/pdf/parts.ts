@@ -1,5 +1,5 @@
 // Pieces that the summary and the weeks share, so that both read alike.
-import type { DayRange } from '@middlewater/core/days';
+import { eachDay, weekAround, weekdayOf, type Day, type DayRange } from '@middlewater/core/days';
 import type { Measure } from '@middlewater/core/diaryMeasures';
 import { html } from 'ghtml';
 
@@ -20,6 +20,17 @@ export const inGroups = (all: readonly Measure[]) =>
 
 export const nameOf = ({ label, unit }: Measure) =>
   html`<bdi>${label}</bdi>!${unit && html` <span class="soft">(<bdi>${unit}</bdi>)</span>`}`;
+
+// A year's pages name thousands of weekdays, which is too many to format one by one.
+const weekdays = eachDay(weekAround('2000-01-01', 0)).map((day) => formatDay(day, 'shortWeekday'));
+
+export const weekdayName = (day: Day) => weekdays[weekdayOf(day)] ?? '';
+
+/** "Thu 9". */
+export const dayInWeek = (day: Day) => `${weekdayName(day)} ${Number(day.slice(8))}`;
+
+/** "9 May", kept on one line. */
+export const dayInYear = (day: Day) => formatDay(day, 'short').replace(' ', '\u00a0');
 
 /** "9 May – 15 May 2024". */
 export function spanWords({ from, to }: DayRange) {

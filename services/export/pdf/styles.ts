@@ -42,8 +42,8 @@ export const styles = `
   .number { width: 10%; }
   .course, .axis { width: 52%; }
   .averages td { text-align: right; }
-  .averages .chart { padding-left: 16pt; text-align: left; vertical-align: bottom; }
-  .averages tr:not(.group) .chart { padding-top: 3pt; padding-bottom: 0; }
+  .averages .chart { padding-left: 16pt; text-align: left; }
+  .averages th, .averages td { vertical-align: bottom; }
   .bars { display: flex; height: var(--bar); }
   .bars span { display: flex; flex: 1; align-items: flex-end; gap: 2pt; min-width: 0; font-size: 7pt; white-space: nowrap; }
   .bars i { flex: none; width: 75%; max-width: 9pt; border-bottom: solid #000; font-size: var(--bar); }
@@ -72,7 +72,7 @@ export const styles = `
   .key li { display: flex; align-items: center; gap: 4pt; }
   .sample { width: 16pt; border: 0.5pt solid #ccc; text-align: center; }
 
-  .notes .names { width: 13%; }
+  .notes .names { width: 10%; }
   .look-back { break-inside: avoid; }
   .look-back .names { width: 25%; }
   .words tbody th { padding-right: 8pt; color: #555; vertical-align: top; }

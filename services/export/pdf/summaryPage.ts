@@ -8,7 +8,7 @@ import type { DiaryExport } from '../diaryExport';
 import { skillsUsed } from '../skillsUsed';
 import { actsAndPeaks } from './actsAndPeaks';
 import { averagesTable } from './averagesTable';
-import { page, spanWords } from './parts';
+import { dayInYear, page, spanWords } from './parts';
 import type { Period } from './periods';
 import { gridKey } from './weekGrid';
 
@@ -25,9 +25,9 @@ function mostUsedSkills({ entries }: DiaryExport) {
       ({ title, days }) => html`<li>${title} <span class="soft">${counted(days.length, 'day')}</span></li>`,
     );
   return html`<section class="skills" aria-label="Most used skills">
-    <h3 class="ruled">Most used skills <small>${skills.length > 0 ? tally : 'None recorded'}</small></h3>
+    <h3 class="ruled">Most used skills <small>${skills.length > 0 ? tally : ''}</small></h3>
     <ul>
-      !${items}
+      !${skills.length > 0 ? items : '<li>None recorded</li>'}
     </ul>
   </section>`;
 }
@@ -60,6 +60,6 @@ export function summaryPage(diary: DiaryExport, weeks: readonly Period[]) {
           <b>${spanWords(range)}</b> ${entries.length} of ${counted(countDays(range), 'day')} filled in
         </p>
       </header>
-      !${[actsAndPeaks(measures, entries, 'short'), averagesTable(diary, weeks), mostUsedSkills(diary), about(diary)]}`,
+      !${[actsAndPeaks(measures, entries, dayInYear), averagesTable(diary, weeks), mostUsedSkills(diary), about(diary)]}`,
   );
 }

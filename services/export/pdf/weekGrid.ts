@@ -5,12 +5,10 @@ import { covers } from '@middlewater/core/exportRange';
 import type { DiaryEntry } from '@middlewater/core/records/diary';
 import { html } from 'ghtml';
 
-import { formatDay } from '@/services/wording';
-
 import type { DiaryExport } from '../diaryExport';
 import { skillsUsed, type SkillUse } from '../skillsUsed';
 import { weekFigure } from './figures';
-import { inGroups, nameOf, notRated } from './parts';
+import { dayInWeek, inGroups, nameOf, notRated, weekdayName } from './parts';
 import type { Period } from './periods';
 
 interface Column {
@@ -36,7 +34,7 @@ export const gridKey = html`<ul class="key" aria-label="Key">
 </ul>`;
 
 function dayHeading({ day, entry, isOutside }: Column) {
-  const date = `${formatDay(day, 'shortWeekday')} ${Number(day.slice(8))}`;
+  const date = dayInWeek(day);
   if (entry) return html`<th scope="col">${date}</th>`;
   return html`<th scope="col" class="blank">
     ${date} <small>${isOutside ? 'not in range' : 'no entry'}</small>
@@ -86,7 +84,7 @@ function skillRows({ entries }: Period, columns: readonly Column[]) {
   const rows = skills.slice(0, mostSkillRows).map((skill) => skillRow(skill, columns));
   const others = skills
     .slice(mostSkillRows)
-    .map(({ title, days }) => `${title} (${days.map((day) => formatDay(day, 'shortWeekday')).join(', ')})`);
+    .map(({ title, days }) => `${title} (${days.map(weekdayName).join(', ')})`);
   return others.length > 0 ? [...rows, line(`Also: ${others.join('; ')}`)] : rows;
 }
 

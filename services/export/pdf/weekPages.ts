@@ -7,7 +7,7 @@ import { counted } from '@/services/wording';
 import type { DiaryExport } from '../diaryExport';
 import { actsAndPeaks } from './actsAndPeaks';
 import { ownWords } from './ownWords';
-import { page, spanWords } from './parts';
+import { page, spanWords, weekdayName } from './parts';
 import type { Period } from './periods';
 import { mostSkillRows, weekGrid } from './weekGrid';
 import { skillsUsed } from '../skillsUsed';
@@ -20,7 +20,7 @@ function weekPage(diary: DiaryExport, week: Period) {
   const { person, measures } = diary;
   const { entries } = week;
   const cards =
-    entries.length > 0 ? [actsAndPeaks(measures, entries, 'shortWeekday'), weekGrid(diary, week)] : [];
+    entries.length > 0 ? [actsAndPeaks(measures, entries, weekdayName), weekGrid(diary, week)] : [];
   const rows =
     measures.length +
     Math.min(mostSkillRows, skillsUsed(entries).length) +
