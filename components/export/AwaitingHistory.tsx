@@ -16,20 +16,18 @@ export function AwaitingHistory() {
   if (firstDownload === null) return <Loading label="Opening your history…" />;
 
   const cause = problem
-    ? 'Part of your history has not reached this phone.'
+    ? 'Part of your history has not reached this phone, and needs a connection.'
     : 'Your history is still on its way to this phone.';
   return (
     <Notice
       icon="cloud-download-outline"
       message={`${cause} Export waits for all of it, so that no day is missed.`}
     >
-      <ProgressBar label="History downloaded" fraction={firstDownload} accent="blue" />
+      {!problem && <ProgressBar label="History downloaded" fraction={firstDownload} accent="blue" />}
       {needsCode && (
         <Button label="Sign in again" accent="blue" onPress={() => router.push('/sign-in-again')} />
       )}
-      {problem && !needsCode && (
-        <Button label="Try to connect again" accent="blue" busy={syncing} onPress={syncNow} />
-      )}
+      {problem && !needsCode && <Button label="Try again" accent="blue" busy={syncing} onPress={syncNow} />}
     </Notice>
   );
 }

@@ -27,7 +27,7 @@ export function Contents(counts: Props) {
       {problem && lastSyncedAt !== null && (
         <Notice
           icon="cloud-offline-outline"
-          message={`Everything on this phone is included. Changes made on another since ${formatMoment(lastSyncedAt)} may be missing.`}
+          message={`Export works offline. Changes made on another phone since ${formatMoment(lastSyncedAt)} may be missing.`}
         />
       )}
     </Column>

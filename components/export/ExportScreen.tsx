@@ -35,9 +35,9 @@ function Export() {
   return (
     <Screen
       title="Export"
-      subtitle="A copy of your diary, for your therapist or for you."
+      subtitle="Your diary, for your therapist or for you."
       footer={<ShareButtons {...exporting} />}
-      closingLine="The file is made on this phone. Anyone who has it can read it."
+      closingLine="The file is made on this phone. Once you share it, anyone who has it can read it."
     >
       <RangeCard range={range} onChange={setChosen} />
       {exporting.isWhole ? <Contents days={countDays(range)} {...exporting.counts} /> : <AwaitingHistory />}

@@ -16,7 +16,7 @@ import { pdfDocument } from '@/services/export/pdfDocument';
 const makers = { CSV: csvDocument, PDF: pdfDocument };
 export type Format = keyof typeof makers;
 
-const failure = 'The file could not be shared. Check that this phone has some free space, then try again.';
+const failure = 'Sharing failed. Check for free space and try again.';
 
 const afterNextPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 

@@ -11,7 +11,8 @@ const rowsOf = ({ content }) => Papa.parse(content, { header: true }).data;
 const button = (phone, name) => phone.getByRole('button', { name, exact: true });
 
 async function openExport(phone) {
-  await phone.goto('/export');
+  await tap(phone, 'Settings');
+  await tap(phone, /^Export/);
 }
 
 async function expectNothingToShare(phone) {
@@ -112,7 +113,7 @@ test('a range is any past days up to 365, and a file that can’t be made says s
     };
   });
   await tap(page, 'Share CSV');
-  await see(page, 'The file could not be shared');
+  await see(page, 'Sharing failed');
   expect(await page.evaluate(() => window.shownMeanwhile)).toContain('Making your CSV…');
   await inspect(page, 'export-failed');
   expect(rowsOf(await share(page, 'Share CSV')).map((row) => row.Date)).toEqual(['2022-03-01', '2023-02-28']);
@@ -120,13 +121,18 @@ test('a range is any past days up to 365, and a file that can’t be made says s
 
 test('a new phone exports nothing until it has the whole history', async ({ page, server, newPerson }) => {
   const person = await newPerson({ premium: true });
-  await hasEntry(person, before(2));
-  await page.route('**/sync', (route) => route.abort());
+  // The download stops after its first page.
+  await page.route(/\/sync\?since=/, (route) => route.abort());
+  await page.route('**/sync', async (route) => {
+    const firstPage = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...firstPage, more: true } });
+  });
   await page.clock.install({ time: `${today}T20:00:00Z` });
   await signIn(page, server, person.email);
   await tap(page, "Fill in today's card");
   await rate(page, 'Joy', 2);
   await saveCard(page);
+  await hasEntry(person, before(2));
   await openExport(page);
   await see(page, 'Part of your history has not reached this phone');
   await expectNothingToShare(page);
@@ -136,6 +142,25 @@ test('a new phone exports nothing until it has the whole history', async ({ page
   await page.unrouteAll();
   await page.clock.fastForward(15_000);
   await see(page, '2 entries in 30 days');
+});
+
+test('just after launch, nothing is exported until the older months have been read', async ({
+  page,
+  newPerson,
+}) => {
+  const person = await newPerson({ premium: true });
+  for (const days of [200, 1]) await hasEntry(person, before(days));
+  await start(page, person);
+  await openExport(page);
+  await see(page, '1 entry in 30 days');
+  // Older months are read on a timer.
+  await page.clock.pauseAt(`${today}T20:05:00Z`);
+  await page.reload();
+  await see(page, 'Opening your history…');
+  await expectNothingToShare(page);
+  await page.clock.resume();
+  await tap(page, '1 year', 'radio');
+  expect(rowsOf(await share(page, 'Share CSV'))).toHaveLength(2);
 });
 
 test('Scenario 1: an entry saved offline late in Los Angeles is exported on its day in Tokyo, still unsynced', async ({
@@ -157,7 +182,7 @@ test('Scenario 1: an entry saved offline late in Los Angeles is exported on its 
   await east.route('**/api/**', (route) => route.abort());
   await east.clock.install({ time: '2024-05-05T12:00:00+09:00' });
   await east.goto('/export');
-  await see(east, 'Everything on this phone is included');
+  await see(east, 'Export works offline');
   await inspect(east, 'export-offline');
   expect(rowsOf(await share(east, 'Share CSV'))).toMatchObject([{ Date: '2024-05-03', Anxiety: '2' }]);
   const printer = await newPhone();

@@ -68,7 +68,9 @@ test('the PDF’s figures agree with a worked example, and empty weeks take one 
   await expect(cellsOf(last, 'STOP')).toHaveText(['●', '●', '', '', '', '', '', '2']);
 });
 
-test('the fullest card takes one page for the summary and one a week, on A4 and Letter', async ({ page }) => {
+test('a card with twelve own fields takes one page for the summary and one a week, on A4 and Letter', async ({
+  page,
+}) => {
   const range = lastDays(28, today);
   const fields = Array.from({ length: 12 }, (_, index) =>
     fieldFor(`own-${index}`, `Something of mine ${index}`, {
