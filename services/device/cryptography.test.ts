@@ -2,9 +2,11 @@ import { nodeCrypto } from '@/test/phone/nodeCrypto';
 
 import { cryptography } from './cryptography';
 
-// The native module on WebCrypto. Like Android's, it takes bytes and nothing else.
+// The native module on WebCrypto. Like Android's, it takes bytes and nothing else, and under the Android
+// preset it leaves a tag's worth of zeros after the text, as older versions do.
 jest.mock('expo-crypto', () => {
   const { subtle, randomBytes } = require('node:crypto');
+  const padding = Buffer.alloc(require('react-native').Platform.OS === 'android' ? 16 : 0);
   return {
     AESEncryptionKey: {
       generate: async () => ({ encoded: async (encoding) => randomBytes(32).toString(encoding) }),
@@ -17,8 +19,10 @@ jest.mock('expo-crypto', () => {
       const rest = await subtle.encrypt({ name: 'AES-GCM', iv, ...options }, key, bytes);
       return { combined: async () => Buffer.concat([iv, Buffer.from(rest)]) };
     },
-    aesDecryptAsync: async ({ iv, rest }, key, options) =>
-      Uint8Array.from(Buffer.from(await subtle.decrypt({ name: 'AES-GCM', iv, ...options }, key, rest))),
+    async aesDecryptAsync({ iv, rest }, key, options) {
+      const opened = await subtle.decrypt({ name: 'AES-GCM', iv, ...options }, key, rest);
+      return Uint8Array.from(Buffer.concat([Buffer.from(opened), padding]));
+    },
   };
 });
 
@@ -31,4 +35,9 @@ it("reads and writes the stored format, and refuses a value moved to another's n
   await expect(phone.open(await phone.seal(text, 'diary'), 'profile')).rejects.toMatchObject({
     name: 'OperationError',
   });
+});
+
+it.each(['', '{}', 'ends in a zero\0'])('reads back exactly %j', async (text) => {
+  const cipher = await cryptography.cipher(await cryptography.newKey());
+  expect(await cipher.open(await cipher.seal(text, 'diary'), 'diary')).toBe(text);
 });

@@ -12,6 +12,8 @@ import {
 
 import type { Cryptography } from '@/types/storage';
 
+const nonceAndTagBytes = 12 + 16;
+
 const bytesOf = (text: string) => new TextEncoder().encode(text);
 
 export const cryptography: Cryptography = {
@@ -26,11 +28,12 @@ export const cryptography: Cryptography = {
         return fromByteArray(await sealed.combined());
       },
       async open(encoded, label) {
+        const combined = toByteArray(encoded);
         // Android's fromCombined takes only bytes, though its type allows base64.
-        const sealed = AESSealedData.fromCombined(toByteArray(encoded));
-        return new TextDecoder().decode(
-          await aesDecryptAsync(sealed, key, { additionalData: bytesOf(label) }),
-        );
+        const sealed = AESSealedData.fromCombined(combined);
+        const opened = await aesDecryptAsync(sealed, key, { additionalData: bytesOf(label) });
+        // Android hands back its whole buffer, which older versions make longer than the text.
+        return new TextDecoder().decode(opened.subarray(0, combined.length - nonceAndTagBytes));
       },
     };
   },
