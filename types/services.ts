@@ -42,6 +42,8 @@ export interface Services extends DataServices {
   onBackground: Signal;
   /** Only on iOS: the app is in the switcher, or under a system dialog. */
   onInactive: Signal;
+  /** Android's back button or gesture. The newest listener hears it, in place of the router. */
+  onSystemBack: Signal;
   /** Opens this app's page in the phone's settings. */
   openSystemSettings(): Promise<void>;
   /** The phone's country, as two capital letters. */

@@ -10,6 +10,7 @@ import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { Column, Inline } from './Layout';
 import { goBack } from './navigation';
+import { SystemBack } from './SystemBack';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { TopBar } from './TopBar';
@@ -19,6 +20,7 @@ interface Props {
   subtitle?: string;
   /** A tab has Settings in the corner, a page has Back, and a root has neither. */
   kind?: 'tab' | 'page' | 'root';
+  /** What a page's Back does in place of leaving, and Android's back button with it. */
   onBack?: () => void;
   /** Set where the screen is the help itself: "I'm struggling" then scrolls back to its top. */
   isHelp?: boolean;
@@ -36,7 +38,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Screen({ title, subtitle, kind = 'page', onBack = goBack, isHelp, step, ...parts }: Props) {
+export function Screen({ title, subtitle, kind = 'page', onBack, isHelp, step, ...parts }: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const scroller = useRef<ScrollView>(null);
@@ -54,11 +56,12 @@ export function Screen({ title, subtitle, kind = 'page', onBack = goBack, isHelp
         { backgroundColor: colors.page, paddingBottom: kind === 'tab' ? 0 : insets.bottom },
       ]}
     >
+      {kind === 'page' && onBack && <SystemBack onPress={onBack} />}
       {parts.backdrop}
       {/* Android draws edge to edge, so there too the window no longer shrinks for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <TopBar onHelp={isHelp ? () => scroller.current?.scrollTo({ y: 0 }) : undefined}>
-          {kind === 'page' && <IconButton icon="chevron-back" label="Go back" onPress={onBack} />}
+          {kind === 'page' && <IconButton icon="chevron-back" label="Go back" onPress={onBack ?? goBack} />}
           {kind === 'tab' && (
             <IconButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />
           )}

@@ -19,6 +19,7 @@ export const browserServices = (apiUrl: string): Services => ({
   reminders,
   TimePicker,
   deviceLock,
+  onSystemBack: () => () => undefined,
   openSystemSettings,
   storage,
   secrets,

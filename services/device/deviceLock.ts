@@ -5,6 +5,8 @@ import { BackHandler, Platform } from 'react-native';
 
 import type { DeviceLock } from '@/types/deviceLock';
 
+import { onSystemBack } from './signals';
+
 const isAndroid = Platform.OS === 'android';
 const noPasscode = isAndroid ? 'not_enrolled' : 'passcode_not_set';
 
@@ -26,11 +28,5 @@ export const deviceLock: DeviceLock = {
 
   hideInSwitcher: (hidden) => (hidden ? switcher.hide() : switcher.show()),
 
-  leaveOnBack() {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  },
+  leaveOnBack: () => onSystemBack(() => BackHandler.exitApp()),
 };

@@ -10,6 +10,7 @@ import { mediaCache } from './mediaCache';
 import { portableServices } from './portableServices';
 import { reminders } from './reminders';
 import { secrets } from './secrets';
+import { onSystemBack } from './signals';
 import { storage } from './storage';
 import { TimePicker } from './TimePicker';
 
@@ -22,6 +23,7 @@ export const phoneServices = (apiUrl: string): Services => ({
   reminders,
   TimePicker,
   deviceLock,
+  onSystemBack,
   openSystemSettings: () => Linking.openSettings(),
   storage,
   secrets,

@@ -1,5 +1,5 @@
 import { addNetworkStateListener } from 'expo-network';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, BackHandler, type AppStateStatus } from 'react-native';
 
 import type { Signal } from '@/types/services';
 
@@ -18,3 +18,11 @@ const onAppState =
 export const onForeground = onAppState('active');
 export const onInactive = onAppState('inactive');
 export const onBackground = onAppState('background');
+
+export const onSystemBack: Signal = (listener) => {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    listener();
+    return true;
+  });
+  return () => subscription.remove();
+};
