@@ -1,6 +1,6 @@
 // Puts the lock screen in its children's place. They stay mounted with their data, so locking loses nothing.
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Concealed } from '@/components/data/Concealed';
 import { Covered } from '@/components/ui/Covered';
@@ -22,4 +22,12 @@ export function BehindLock({ children }: { children: ReactNode }) {
   );
 }
 
-const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  shown: { flex: 1 },
+  hidden: Platform.select({
+    // Under `display: 'none'` iOS recycles the native views, and their gesture recognisers go with them.
+    ios: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+    // Elsewhere, a keyboard could still tab to what is only transparent.
+    default: { display: 'none' },
+  }),
+});

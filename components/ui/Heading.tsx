@@ -1,10 +1,11 @@
 // A heading that a screen reader can jump to, and that can take the focus when a new step appears.
-import { useEffect, useRef } from 'react';
+import { use, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/components/shell/ServicesContext';
 import type { Ink } from '@/constants/colors';
 
+import { Covered } from './Covered';
 import { Text } from './Text';
 
 const variants = { 1: 'title', 2: 'heading', 3: 'strong' } as const;
@@ -21,9 +22,10 @@ interface Props {
 export function Heading({ children, level = 2, takesFocus, ...look }: Props) {
   const { focusOn } = useServices();
   const view = useRef<View>(null);
+  const isCovered = use(Covered);
   useEffect(() => {
-    if (takesFocus && view.current) focusOn(view.current);
-  }, [takesFocus, children, focusOn]);
+    if (takesFocus && !isCovered && view.current) focusOn(view.current);
+  }, [takesFocus, isCovered, children, focusOn]);
 
   return (
     <View ref={view} accessible role="heading" aria-level={level} tabIndex={-1} style={styles.heading}>
