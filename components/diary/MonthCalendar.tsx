@@ -47,6 +47,7 @@ export function MonthCalendar({ month, lastMonth, onMonth, lookOf, onDay }: Prop
         <>
           <PeriodStepper
             period="month"
+            reading={formatDay(`${month}-01`, 'month')}
             isLatest={month >= latest}
             onStep={(by) => onMonth(shiftMonth(month, by))}
           >

@@ -24,6 +24,7 @@ export function MonthPicker({ month: chosen, lastMonth, onPick }: Props) {
     <>
       <PeriodStepper
         period="year"
+        reading={january.slice(0, 4)}
         isLatest={shiftMonth(january, 12) > lastMonth}
         onStep={(by) => setJanuary(shiftMonth(january, by * 12))}
       >

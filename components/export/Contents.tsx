@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { counted, formatMoment } from '@/services/wording';
 
 const files = [
@@ -22,7 +23,7 @@ interface Props {
 export function Contents(counts: Props) {
   const { problem, lastSyncedAt } = useSyncStatus();
   return (
-    <Column gap="lg" aria-live="polite">
+    <Column gap="lg">
       {counts.entries > 0 ? <Entries {...counts} /> : <NoEntries {...counts} />}
       {problem && lastSyncedAt !== null && (
         <Notice
@@ -35,9 +36,11 @@ export function Contents(counts: Props) {
 }
 
 function Entries({ days, entries }: Props) {
+  const tally = `${counted(entries, 'entry', 'entries')} in ${counted(days, 'day')}`;
+  useAnnouncement(tally);
   return (
     <Card accent="green">
-      <Text variant="heading">{`${counted(entries, 'entry', 'entries')} in ${counted(days, 'day')}`}</Text>
+      <Text variant="heading">{tally}</Text>
       <Column gap="sm">
         {files.map(([icon, format, words]) => (
           <Inline key={format}>
@@ -53,6 +56,8 @@ function Entries({ days, entries }: Props) {
 }
 
 function NoEntries({ lookBacks }: Props) {
+  const title = 'No entries in these days';
+  useAnnouncement(title);
   const otherwise =
     lookBacks > 0
       ? `tick the box below to share ${counted(lookBacks, 'look-back')}`
@@ -60,7 +65,7 @@ function NoEntries({ lookBacks }: Props) {
   return (
     <EmptyState
       icon="calendar-clear-outline"
-      title="No entries in these days"
+      title={title}
       message={`You might choose other days, or ${otherwise}.`}
     />
   );

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice, Problem } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { useAction } from '@/components/ui/useAction';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 
 interface Props {
   email: string;
@@ -15,10 +16,13 @@ interface Props {
   onVerified?: () => unknown;
 }
 
+const resentWords = 'A new code is on its way. Only the newest one works.';
+
 export function CodeForm({ email, submitLabel, onVerified }: Props) {
   const session = useSession();
   const [code, setCode] = useState('');
   const [resent, setResent] = useState(false);
+  useAnnouncement(resent ? resentWords : null);
   const verify = useAction(async (typed: string) => {
     setResent(false);
     await session.verifyCode(email, typed);
@@ -51,13 +55,7 @@ export function CodeForm({ email, submitLabel, onVerified }: Props) {
         onSubmitEditing={() => verify.run(code)}
       />
       <Problem message={resend.problem} />
-      {resent && (
-        <Notice
-          role="status"
-          icon="mail-outline"
-          message="A new code is on its way. Only the newest one works."
-        />
-      )}
+      {resent && <Notice role="status" icon="mail-outline" message={resentWords} />}
       <Button label={submitLabel} busy={verify.busy} onPress={() => verify.run(code)} />
       <Button label="Send a new code" look="quiet" busy={resend.busy} onPress={() => resend.run()} />
     </Card>

@@ -1,11 +1,12 @@
 // A labelled field with its error beside it. A limit is shown and never cuts: pasted words are not thrown away.
 import { countCharacters } from '@middlewater/core/limits';
-import type { Ref } from 'react';
+import { use, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { radius, size, space } from '@/constants/spacing';
 import { typography } from '@/constants/typography';
 
+import { Covered } from './Covered';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { useColors } from './theme';
@@ -20,8 +21,9 @@ interface Props extends Omit<TextInputProps, 'maxLength'> {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, limit = Infinity, style, ...input }: Props) {
+export function TextField({ label, hint, error, limit = Infinity, style, autoFocus, ...input }: Props) {
   const colors = useColors();
+  const isCovered = use(Covered);
   const length = countCharacters(input.value);
   useAnnouncement(error);
   return (
@@ -34,6 +36,10 @@ export function TextField({ label, hint, error, limit = Infinity, style, ...inpu
         aria-invalid={!!error}
         accessibilityHint={hint}
         placeholderTextColor={colors.muted}
+        // A step can appear behind the lock screen, where it must not take the keyboard.
+        autoFocus={autoFocus && !isCovered}
+        // The field grows instead. iOS keeps the caret above the keyboard only if it is the page that scrolls.
+        scrollEnabled={!input.multiline}
         style={[
           styles.input,
           input.multiline && styles.multiline,

@@ -29,7 +29,12 @@ export function WeekScreen() {
   return (
     <Screen title="Week at a glance" subtitle="To read by yourself, or with your therapist.">
       <SyncNotices />
-      <PeriodStepper period="week" isLatest={weeksBack === 0} onStep={(by) => setWeeksBack(weeksBack - by)}>
+      <PeriodStepper
+        period="week"
+        reading={`Week of ${formatDay(week.from, 'dated')}`}
+        isLatest={weeksBack === 0}
+        onStep={(by) => setWeeksBack(weeksBack - by)}
+      >
         <Text variant="heading" centred maxFontSizeMultiplier={1.4}>
           {formatDay(week.from, 'short')} –{' '}
           {formatDay(week.to, week.to.startsWith(today.slice(0, 4)) ? 'short' : 'dated')}
