@@ -1,4 +1,6 @@
+import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 
 import { AppLockProvider } from '@/components/lock/AppLockProvider';
 import { useMeditationCleanup } from '@/components/meditate/useMeditationCleanup';
@@ -10,6 +12,7 @@ import { ToastHost } from '@/components/ui/Toast';
 export { CrashPage as ErrorBoundary } from '@/components/crisis/CrashPage';
 
 export default function RootLayout() {
+  useEffect(() => hideSplash(), []);
   useDocumentCleanup();
   useMeditationCleanup();
   return (

@@ -1,8 +1,11 @@
 import { act, screen } from 'expo-router/testing-library';
+import { hide } from 'expo-splash-screen';
 
 import { renderApp } from '@/test/native/renderApp';
 import { storeSignIn } from '@/test/phone/storeSignIn';
 import { createTestPhone } from '@/test/phone/testPhone';
+
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
 async function phoneWith(faults) {
   const phone = createTestPhone();
@@ -27,4 +30,12 @@ it('Scenario 15: waits for a locked keychain, then opens by itself', async () =>
 it('shows a failed read as an error, and never as an empty diary', async () => {
   await renderApp('/', { phone: await phoneWith({ readsFail: true }) });
   expect(screen.getByText("We couldn't open your diary")).toBeVisible();
+});
+
+it('hides the splash and shows help, even if the keychain never answers', async () => {
+  hide.mockClear();
+  const never = () => new Promise(() => {});
+  await renderApp('/', { services: { secrets: { get: never, set: never, remove: never } } });
+  expect(screen.getAllByRole('button')).toHaveLength(1);
+  expect(hide).toHaveBeenCalledTimes(1);
 });
