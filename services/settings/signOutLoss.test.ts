@@ -19,3 +19,17 @@ it('counts cards, tickets and each unfinished practice as drafts, and no prefere
   );
   expect(describeLoss(0, 0)).toBeNull();
 });
+
+const typed = (name, phone) => ({ typed: { name, phone } });
+
+it.each([
+  ['diary-field/new', { label: 'Sleep' }, 1],
+  ['name-draft', 'Rob', 1],
+  ['numbers-draft', { crisisLine: '116' }, 1],
+  ['unfinished-chains', { '2024-05-15': { position: 0, written: { Event: 'A row' }, note: '' } }, 1],
+  ['plan-drafts/people', [typed('Priya'), typed('', '555'), typed(' ', '')], 2],
+  ['plan-drafts/reasons', [typed('')], 0],
+  ['listening', {}, 0],
+])('counts the drafts in %s', (name, value, count) => {
+  expect(countDrafts(createLocalValues(undefined, { [name]: value }))).toBe(count);
+});

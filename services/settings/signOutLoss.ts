@@ -1,17 +1,24 @@
 // What signing out would cost.
+import type { PlanItem } from '@middlewater/core/safetyPlan';
+
 import { isUnderWay, type Draft } from '@/services/practice/draft';
 import type { LocalValues } from '@/services/records/localValues';
 import { counted } from '@/services/wording';
 
-/** A local value with "draft" in its name is one. Practices and look-backs each keep theirs in one value. */
+const isPlanPart = (name: string) => name.startsWith('plan-drafts/');
+
+/** A local value with "draft" in its name is one. Practices, look-backs and plan parts keep several in one. */
 export function countDrafts(local: LocalValues) {
   const names = local.names();
   const unfinished = ['unfinished-practices', 'unfinished-chains'].flatMap((name) =>
     Object.values(local.get<Record<string, Draft>>(name) ?? {}),
   );
-  return (
-    names.filter((name) => /draft|^diary-field\//.test(name)).length + unfinished.filter(isUnderWay).length
-  );
+  const planItems = names
+    .filter(isPlanPart)
+    .flatMap((name) => local.get<{ typed: PlanItem }[]>(name) ?? [])
+    .filter(({ typed }) => typed.name.trim() || typed.phone?.trim());
+  const others = names.filter((name) => /draft|^diary-field\//.test(name) && !isPlanPart(name));
+  return others.length + planItems.length + unfinished.filter(isUnderWay).length;
 }
 
 /** Null when nothing would be lost. */
