@@ -7,6 +7,7 @@ import { useHelpNumbers } from '@/components/crisis/useHelpNumbers';
 import { usePremium } from '@/components/data/usePremium';
 import { LockSwitch } from '@/components/lock/LockSwitch';
 import { useAccess } from '@/components/premium/useAccess';
+import { usePlan } from '@/components/safetyPlan/usePlan';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -21,6 +22,7 @@ import { SyncCard } from './SyncCard';
 export function SettingsScreen() {
   const { crisisLine, emergencyNumber } = useHelpNumbers();
   const premium = usePremium();
+  const hasPlan = usePlan().status === 'written';
   const { may, ifAllowed } = useAccess();
   const [isSigningOut, setSigningOut] = useState(false);
   const premiumRow = (type: 'export' | 'support') => ({
@@ -47,8 +49,8 @@ export function SettingsScreen() {
             icon="shield-checkmark-outline"
             accent="blue"
             title="Safety plan"
-            subtitle="Best written when calm"
-            onPress={() => router.push('/safety-plan')}
+            subtitle={hasPlan ? 'Read, change or share it' : 'Best written when calm'}
+            onPress={() => router.push(hasPlan ? '/crisis/plan' : '/safety-plan')}
           />
         </RowGroup>
       </Section>
