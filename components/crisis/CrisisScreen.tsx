@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useRecordStore } from '@/components/data/useRecordStore';
 import { useToday } from '@/components/data/useToday';
+import { UnlockRow } from '@/components/lock/UnlockRow';
 import { PlanRow } from '@/components/safetyPlan/PlanRow';
 import { Notice, Problem } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
@@ -67,6 +68,7 @@ export function CrisisScreen() {
           onPress={() => open('/crisis/meditation', 'meditated')}
         />
       </RowGroup>
+      <UnlockRow />
       <MyPeople onReach={() => choose('calledLine')} />
       <CrisisSkills onOpen={(id) => open(`/crisis/skill/${id}`, 'openedSkill')} />
       <LearnLinks />

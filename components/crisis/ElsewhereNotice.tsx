@@ -1,4 +1,6 @@
 // Stands under United States numbers on a phone that may be in another country.
+import { Platform } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Inline } from '@/components/ui/Layout';
@@ -25,14 +27,17 @@ export function ElsewhereNotice({ local, onCall }: { local?: CountryLines; onCal
       </Column>
       {local && <CallButtonsFor numbers={helpNumbers({}, local.region)} onCall={onCall} />}
       <Inline wrap>
-        <Button
-          label="Open the dialer"
-          icon="keypad"
-          look="soft"
-          accent="blue"
-          grow
-          onPress={() => open(callLink(), 'Open the Phone app, and dial your local emergency number.')}
-        />
+        {/* iOS has no link to an empty keypad. */}
+        {Platform.OS !== 'ios' && (
+          <Button
+            label="Open the dialer"
+            icon="keypad"
+            look="soft"
+            accent="blue"
+            grow
+            onPress={() => open(callLink(), 'Open the Phone app, and dial your local emergency number.')}
+          />
+        )}
         <Button
           label="Find a local line"
           icon="globe-outline"

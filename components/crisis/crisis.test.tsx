@@ -1,4 +1,5 @@
 import { emptyPlan } from '@middlewater/core/safetyPlan';
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
@@ -74,4 +75,24 @@ it("shows the person's numbers, and nothing else of theirs, after a crash", asyn
   region.mockImplementation(() => 'AU');
   await press('Try again');
   expect(screen.getByRole('button', { name: "I'm struggling" })).toBeVisible();
+});
+
+it('saves a rated crisis practice when it is left by a swipe', async () => {
+  await renderApp('/crisis');
+  act(() => router.push('/crisis/skill/stop'));
+  await settle();
+  while (!screen.queryByText('That was the last step')) await press(/^(Begin|Next|Skip)/);
+  fireEvent(screen.getByLabelText('How much did it help?'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  act(() => router.back());
+  await settle();
+  expect(screen.getByText('Practice saved.')).toBeOnTheScreen();
+});
+
+it('offers the empty dialer only where the phone has one, and says what to dial either way', async () => {
+  await renderApp('/crisis', { user: null, services: { region: () => 'KE' } });
+  expect(screen.getByText(/Dial your local emergency number/)).toBeVisible();
+  expect(screen.getByText('Find a local line')).toBeVisible();
+  expect(screen.queryAllByText('Open the dialer')).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
 });

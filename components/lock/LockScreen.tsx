@@ -7,18 +7,12 @@ import { useServices } from '@/components/shell/ServicesContext';
 import { Button } from '@/components/ui/Button';
 import { Notice, Problem } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { showToast } from '@/components/ui/Toast';
-import { useAction } from '@/components/ui/useAction';
 
-import { useAppLock } from './useAppLock';
+import { useUnlock } from './useUnlock';
 
 export function LockScreen() {
   const { deviceLock } = useServices();
-  const { lock } = useAppLock();
-  const unlock = useAction(async () => {
-    const answer = await lock.unlock();
-    if (answer === 'noPasscode') showToast('The app lock is off, because this phone has no passcode now.');
-  });
+  const unlock = useUnlock();
 
   // Neither the keyboard nor the back button may work on the hidden screens.
   useFocusEffect(() => {

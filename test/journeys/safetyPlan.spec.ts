@@ -11,7 +11,7 @@ import { watchDialer } from './support/dialer';
 import { expect, test } from './support/fixtures';
 import { see, shown, tap, type } from './support/gestures';
 import { inspect } from './support/inspect';
-import { leaveAndReturn, turnOnLock, unlock } from './support/system';
+import { leaveAndReturn, tapAndConfirm, turnOnLock, unlock } from './support/system';
 
 async function openPlan(phone) {
   await tap(phone, "I'm struggling");
@@ -198,6 +198,18 @@ test('behind the lock, Crisis is logged and shows nothing of the plan or its peo
 
   await tap(page, 'Unlock or sign in');
   await unlock(page);
+  await tap(page, 'Settings');
+  await tap(page, /^Safety plan/);
+  await see(page, 'My niece');
   await tap(page, "I'm struggling");
   await see(page, 'Priya');
+
+  // As on coming back from a call. With nobody to answer it, the system's prompt is cancelled.
+  await leaveAndReturn(page);
+  await tap(page, /^Unlock to see my people/);
+  await expect(page.getByText(/Priya|555 0100|My niece/)).toHaveCount(0);
+  await inspect(page, 'crisis-locked');
+  await tapAndConfirm(page, /^Unlock to see my people/);
+  await see(page, 'Priya');
+  await expect(page).toHaveURL(/\/crisis$/);
 });
