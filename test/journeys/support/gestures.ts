@@ -2,11 +2,13 @@
 import { shiftDay } from '@middlewater/core/days';
 import { expect, type Page } from '@playwright/test';
 
+export type Role = Parameters<Page['getByRole']>[0];
+
 /** The phones of these tests keep UTC. */
 export const daysAgo = (count: number) => shiftDay(new Date().toISOString().slice(0, 10), -count);
 
 /** A string is the whole name. A row's name includes its subtitle, so match that with a pattern. */
-export const tap = (phone: Page, name: string | RegExp, role = 'button') =>
+export const tap = (phone: Page, name: string | RegExp, role: Role = 'button') =>
   phone.getByRole(role, { name, exact: true }).click();
 
 export const openTab = (phone: Page, name: string) => tap(phone, name, 'tab');
