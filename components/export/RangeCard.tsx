@@ -14,7 +14,6 @@ import { Press } from '@/components/ui/Press';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/theme';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { radius, space } from '@/constants/spacing';
 import { formatDay } from '@/services/wording';
 
@@ -40,7 +39,6 @@ export function RangeCard({ range, onChange }: { range: DayRange; onChange: (ran
   const borderColor = useColors().outline;
   const [picking, setPicking] = useState<RangeEnd>();
   const [remark, setRemark] = useState<string>();
-  useAnnouncement(remark);
 
   function choosePreset(days: number) {
     setRemark(undefined);

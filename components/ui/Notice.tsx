@@ -1,6 +1,6 @@
 // A message in the flow of a page, with what to do about it underneath.
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type Role } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Accent } from '@/constants/colors';
 import { radius, space } from '@/constants/spacing';
@@ -15,7 +15,8 @@ interface Props {
   message: string;
   icon?: IconName;
   accent?: Accent;
-  role?: Role;
+  /** A notice with a role is announced when it appears. */
+  role?: 'status' | 'alert';
   children?: ReactNode;
 }
 
@@ -26,6 +27,7 @@ export function Notice({
   role,
   children,
 }: Props) {
+  useAnnouncement(role && message);
   return (
     <View style={[styles.notice, { backgroundColor: useColors().wash[accent] }]}>
       <View role={role} style={styles.words}>
@@ -41,7 +43,6 @@ export function Notice({
 
 /** Something went wrong. It is announced, and shows nothing while there is no message. */
 export function Problem({ message, children }: { message: string | null | undefined; children?: ReactNode }) {
-  useAnnouncement(message);
   if (!message) return null;
   return (
     <Notice message={message} icon="alert-circle-outline" accent="clay" role="alert">

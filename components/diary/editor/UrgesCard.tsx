@@ -12,7 +12,6 @@ import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
 
 import { groupTitles } from '../measureLook';
 import { CardPart } from './CardPart';
@@ -87,7 +86,6 @@ function Urge({ urge, value, acted, offersHelp, onChange }: UrgeProps) {
 const helpWords = "That sounds hard. You don't have to finish this card to get help.";
 
 function HelpLine() {
-  useAnnouncement(helpWords);
   return (
     <Notice role="status" icon="help-buoy-outline" message={helpWords}>
       <Button label="Get help now" look="quiet" accent="blue" onPress={() => router.push('/crisis')} />
