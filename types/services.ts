@@ -53,6 +53,6 @@ export interface Services extends DataServices {
   /** Shows one of our own web pages without leaving the app. */
   openPage(url: string): Promise<void>;
   haptics: { tick(): void; nudge(): void };
-  /** Moves a screen reader to the view. */
+  /** Moves a screen reader to the view, unless a field is being typed in. */
   focusOn(view: View): void;
 }

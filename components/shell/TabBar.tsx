@@ -53,5 +53,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   tabs: { flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', gap: space.xxs, paddingVertical: space.sm },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xxs,
+    paddingVertical: space.sm,
+    outlineOffset: -space.xxs,
+  },
 });

@@ -24,7 +24,10 @@ export function Heading({ children, level = 2, takesFocus, ...look }: Props) {
   const view = useRef<View>(null);
   const isCovered = use(Covered);
   useEffect(() => {
-    if (takesFocus && !isCovered && view.current) focusOn(view.current);
+    if (!takesFocus || isCovered) return;
+    // Waiting for the frame forces no early layout, and lets a sheet note where to give the focus back.
+    const frame = requestAnimationFrame(() => view.current && focusOn(view.current));
+    return () => cancelAnimationFrame(frame);
   }, [takesFocus, isCovered, children, focusOn]);
 
   return (

@@ -53,6 +53,8 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.md,
     paddingHorizontal: space.lg,
+    // The group clips whatever lies outside a row.
+    outlineOffset: -space.xs,
   },
   words: { flex: 1, gap: space.xxs },
 });

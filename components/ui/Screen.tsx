@@ -1,5 +1,5 @@
 // A page: the top bar with help, one title, one soft line, scrolling content, and the main action at the foot.
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,9 +33,18 @@ interface Props {
   /** Stays in view under the content, and above the keyboard. */
   footer?: ReactNode;
   closingLine?: string;
-  /** When this changes the page scrolls to its top and its title takes the focus, as for a new step. */
+  /** When this changes the page scrolls to its top, as for a new step. */
   step?: string | number;
   children?: ReactNode;
+}
+
+/** Apart from Screen, so that coming into view renders nothing else again. */
+function Title({ children }: { children: string }) {
+  return (
+    <Heading level={1} takesFocus={useIsFocused()}>
+      {children}
+    </Heading>
+  );
 }
 
 export function Screen({ title, subtitle, kind = 'page', onBack, isHelp, step, ...parts }: Props) {
@@ -68,15 +77,15 @@ export function Screen({ title, subtitle, kind = 'page', onBack, isHelp, step, .
         </TopBar>
         <ScrollView
           ref={scroller}
+          // So that arrow keys can scroll a page that holds only words.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.content]}
         >
           {parts.above}
           <Column gap="xs">
             <Inline spread>
-              <Heading level={1} takesFocus={step !== undefined}>
-                {title}
-              </Heading>
+              <Title>{title}</Title>
               {parts.action}
             </Inline>
             {!!subtitle && <Text ink="muted">{subtitle}</Text>}

@@ -45,6 +45,12 @@ function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, 'open'
           <View style={styles.front}>
             <TopBar />
           </View>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+          />
           <View
             style={[
               styles.front,
@@ -61,12 +67,6 @@ function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, 'open'
             </ScrollView>
             {!!footer && <View style={styles.content}>{footer}</View>}
           </View>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-          />
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
@@ -75,7 +75,7 @@ function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, 'open'
 
 const styles = StyleSheet.create({
   frame: { flex: 1, justifyContent: 'space-between' },
-  // The scrim comes last in reading order, and lies behind.
+  // The scrim lies behind. It is neither first nor last in order, since Tab lands there as it wraps round.
   front: { zIndex: 1 },
   panel: {
     flexShrink: 1,

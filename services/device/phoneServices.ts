@@ -1,5 +1,5 @@
 // The phone's real services.
-import { AccessibilityInfo, Linking } from 'react-native';
+import { AccessibilityInfo, Linking, TextInput } from 'react-native';
 
 import type { Services } from '@/types/services';
 
@@ -27,5 +27,7 @@ export const phoneServices = (apiUrl: string): Services => ({
   openSystemSettings: () => Linking.openSettings(),
   storage,
   secrets,
-  focusOn: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+  focusOn(view) {
+    if (!TextInput.State.currentlyFocusedInput()) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+  },
 });
