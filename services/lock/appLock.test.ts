@@ -64,12 +64,3 @@ it('does not claim to be on when a full disk would forget it', async () => {
   await expect(lock.turnOn()).rejects.toThrow("couldn't be saved");
   expect(phone.store.local.get(lockSettingName)).toBeUndefined();
 });
-
-it("moves words typed while locked behind the lock, over none of the account's", async () => {
-  const { phone, lock } = await lockedPhone();
-  phone.store.local.set('unfinished', { stop: 'mine' });
-  phone.state.memory.set('unfinished', { stop: 'typed while locked', accepts: 'this too' });
-  await lock.unlock();
-  expect(phone.store.local.get('unfinished')).toEqual({ stop: 'mine', accepts: 'this too' });
-  expect(phone.state.memory.names()).toEqual([]);
-});

@@ -6,8 +6,6 @@ import { ExplainedError } from '@/services/problems';
 import type { Session } from '@/services/session/session';
 import type { Services } from '@/types/services';
 
-import { takeIn } from './takeIn';
-
 export const lockSettingName = 'app-lock';
 
 // Older Androids ask for the passcode in a screen of their own, and answer just before the app returns.
@@ -24,11 +22,7 @@ export function createAppLock(
   let isAsking = false;
   let confirmedWhileAwayAt = -Infinity;
 
-  function open() {
-    const { memory, store } = session.state.getState();
-    if (store) takeIn(memory, store.local);
-    state.setState({ isOpen: true });
-  }
+  const open = () => state.setState({ isOpen: true });
 
   async function confirmOwner(reason: string) {
     isAsking = true;
