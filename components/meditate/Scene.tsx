@@ -1,4 +1,4 @@
-// A round picture of a soundscape. With none, it is still water.
+// A round picture of a soundscape. With none, or one from a newer app, it is still water.
 import type { SoundscapeId } from '@middlewater/core/media';
 import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
@@ -53,7 +53,7 @@ const layers: Record<keyof typeof soundscapeTints, { d: string; line?: number }[
 };
 
 export function Scene({ soundscape, diameter }: { soundscape: SoundscapeId | null; diameter: number }) {
-  const name = soundscape ?? 'none';
+  const name = soundscape && soundscape in layers ? soundscape : 'none';
   const tints = soundscapeTints[name];
   return (
     <LinearGradient

@@ -1,5 +1,5 @@
 // Saving and deleting. Each is one write to the outbox, and resolves once that write has finished.
-import { checkRecord, ruleOf, type DataOf, type Kind } from '@middlewater/core/records/kinds';
+import { checkRecord, type DataOf, type Kind } from '@middlewater/core/records/kinds';
 import type { Revision } from '@middlewater/core/records/wire';
 
 import { historyKind, monthFor } from './address';
@@ -7,7 +7,7 @@ import type { Layers } from './layers';
 import { ancestry, revise, type Base } from './revise';
 import { StoreError } from './StoreError';
 import type { Address } from './types';
-import { withUnknownFields } from './unknownFields';
+import { knownFields, withoutUnknownFields, withUnknownFields } from './unknownFields';
 
 export function validated<K extends Kind>(kind: K, key: string, data: unknown) {
   const checked = checkRecord(kind, key, data);
@@ -36,14 +36,15 @@ export function createEdits(layers: Layers, uuid: () => string, serverNow: () =>
   }
 
   async function edit(kind: Kind, key: string, edited: unknown, base: Base) {
-    const checked = validated(kind, key, edited);
+    const schema = knownFields(kind, key, edited);
+    const known = validated(kind, key, withoutUnknownFields(schema, edited));
+    const checked = withUnknownFields(schema, edited, known);
     const isOfUnreadRecord = !view.current({ kind, key }) && (checked === null || base.lineage.length > 0);
     if (isOfUnreadRecord && !layers.isWhole()) await layers.whenWhole();
 
     await inTurn(async () => {
-      const { schema, schemaByKey } = ruleOf(kind);
       const former = view.current({ kind, key })?.data;
-      const data = withUnknownFields(schemaByKey?.[key] ?? schema, former, checked) as Revision['data'];
+      const data = withUnknownFields(schema, former, checked) as Revision['data'];
       const entry = revise(
         { kind, key, data, mutationId: uuid(), now: serverNow() },
         data === null ? withHistory(kind, key, base) : base,

@@ -94,6 +94,8 @@ const nested = (depth) =>
   JSON.stringify(card({ more: '?' })).replace('"?"', '['.repeat(depth) + ']'.repeat(depth));
 
 test.each([
+  ['a misspelt emotion', path, card({ emotions: { sadnes: 1 } }), 400, 'data.emotions'],
+  ['a misspelt urge', path, card({ urges: { selfharm: { acted: true } } }), 400, 'data.urges'],
   ['a rating of 6', path, card({ emotions: { joy: 6 } }), 400, 'data.emotions.joy'],
   ['a long note', path, card({ note: 'x'.repeat(2001) }), 400, 'data.note'],
   ['a date that is not its key', '/diary/2027-01-06', card({}), 400, 'key'],
