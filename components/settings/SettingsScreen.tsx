@@ -5,6 +5,7 @@ import { useState } from 'react';
 
 import { useHelpNumbers } from '@/components/crisis/useHelpNumbers';
 import { usePremium } from '@/components/data/usePremium';
+import { useRecords } from '@/components/data/useRecords';
 import { LockSwitch } from '@/components/lock/LockSwitch';
 import { useAccess } from '@/components/premium/useAccess';
 import { usePlan } from '@/components/safetyPlan/usePlan';
@@ -24,6 +25,7 @@ export function SettingsScreen() {
   const premium = usePremium();
   const hasPlan = usePlan().status === 'written';
   const { may, ifAllowed } = useAccess();
+  const hasTickets = useRecords('tickets').length > 0;
   const [isSigningOut, setSigningOut] = useState(false);
   const premiumRow = (type: 'export' | 'support') => ({
     locked: !may({ type }),
@@ -81,7 +83,7 @@ export function SettingsScreen() {
             accent="violet"
             title="Priority support"
             subtitle="Help with the app"
-            {...premiumRow('support')}
+            {...(hasTickets ? { onPress: () => router.push('/support') } : premiumRow('support'))}
           />
         </RowGroup>
       </Section>

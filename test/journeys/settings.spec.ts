@@ -173,3 +173,21 @@ test('Scenario 12: signing out says "3" and asks, and the next account sees none
   await expect(shown(page, 'that I wrote')).toHaveCount(0);
   expect([...(await next.stored('tickets')), ...(await person.stored('tickets'))]).toEqual([]);
 });
+
+test('past tickets stay within reach once premium has lapsed', async ({ page, newPerson }) => {
+  const person = await newPerson({ premium: true });
+  await person.signInOn(page);
+  await tap(page, 'Settings');
+  await tap(page, /^Priority support/);
+  await sendTicket(page, 'Written while I had premium');
+  await see(page, /^Sent$/);
+
+  await page.route('**/api/account', async (route) => {
+    const account = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...account, premium: false, premiumUntil: null } });
+  });
+  await page.goto('/settings');
+  await see(page, 'You are on the free plan');
+  await tap(page, /^Priority support/);
+  await see(page, 'Written while I had premium');
+});
