@@ -2,7 +2,6 @@ import { entryFor, practiceOn } from '@/test/phone/records';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-
 import { crisisCause } from './crisis';
 import { blankCard, isBlank, isFelt, startingCard, withAnswer, withNoUrges } from './diaryAnswers';
 import { diaryMeasures } from './diaryMeasures';
@@ -94,7 +93,7 @@ test('a name must be there, and be no other field’s', () => {
   expect(problemWithName({ id: 'pain', label: 'Pain' }, fields)).toBeUndefined();
 });
 
-test('a look-back waits for a later day, for the morning, and for eight hours after a check-in', () => {
+test('a chain analysis waits for a later day, for the morning, and for eight hours after a check-in', () => {
   const acted = entryFor('2024-05-15', '', { own: { binge: { acted: true } } });
   expect(deservesLookBack(acted, '2024-05-15')).toBe(false);
   expect(deservesLookBack(acted, '2024-05-16')).toBe(true);

@@ -1,4 +1,4 @@
-// When to offer a look back at something acted on: later, never on the day itself or during a crisis.
+// When to offer to look back at something acted on: later, never on the day itself or during a crisis.
 import type { Day } from './days';
 import type { CrisisEvent } from './records/activity';
 import type { DiaryEntry } from './records/diary';

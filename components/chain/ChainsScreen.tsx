@@ -30,7 +30,7 @@ export function ChainsScreen() {
   const { underWay, keep } = useDrafts('chains');
   const isEmpty = useHistoryLoaded() && chains.length + underWay.size === 0;
   return (
-    <Screen title="Chain analysis" subtitle="A look back at something you acted on." footer={<NewChain />}>
+    <Screen title="Chain analysis" subtitle="Look back at something you acted on." footer={<NewChain />}>
       {[...underWay].map(([day, draft]) => (
         <KeptCard
           key={day}

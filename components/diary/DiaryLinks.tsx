@@ -1,4 +1,4 @@
-// The quiet ways from the Diary tab to the week, the person's own card and their look-backs.
+// The quiet ways from the Diary tab to the week, the person's own card and their chain analyses.
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
@@ -11,7 +11,7 @@ import { space } from '@/constants/spacing';
 const links = [
   { href: '/week', label: 'My week', icon: 'grid-outline' },
   { href: '/my-card', label: 'My diary card', icon: 'options-outline' },
-  { href: '/chains', label: 'Look-backs', icon: 'link-outline' },
+  { href: '/chains', label: 'Chain analysis', icon: 'link-outline' },
 ] as const;
 
 export function DiaryLinks() {

@@ -1,4 +1,4 @@
-// Offers a look back at each of these days on which something was acted on, once things have had time to settle.
+// Offers to look back at each of these days on which something was acted on, once things have had time to settle.
 import { shiftDay, wallTime, type DayRange } from '@middlewater/core/days';
 import { deservesLookBack, isCalmMoment } from '@middlewater/core/lookBackOffer';
 import { router } from 'expo-router';

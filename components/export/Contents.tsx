@@ -60,7 +60,7 @@ function NoEntries({ lookBacks }: Props) {
   useAnnouncement(title);
   const otherwise =
     lookBacks > 0
-      ? `tick the box below to share ${counted(lookBacks, 'look-back')}`
+      ? `tick the box below to share ${counted(lookBacks, 'chain analysis', 'chain analyses')}`
       : 'fill in a diary card first';
   return (
     <EmptyState

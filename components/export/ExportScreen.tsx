@@ -52,8 +52,8 @@ function Export() {
         <Divider />
         <Toggle
           role="checkbox"
-          label="Include look-backs"
-          hint="Your chain analyses, in the PDF only."
+          label="Include chain analyses"
+          hint="In the PDF only."
           on={withLookBacks}
           onChange={setWithLookBacks}
         />

@@ -1,4 +1,4 @@
-// What a person did: practices, look-backs, quizzes, meditations, check-ins, milestones and tickets.
+// What a person did: practices, chain analyses, quizzes, meditations, check-ins, milestones and tickets.
 import { z } from 'zod';
 
 import { day, instant, rating, slug, text, uuid } from '../fields';

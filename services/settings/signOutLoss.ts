@@ -7,7 +7,7 @@ import { counted } from '@/services/wording';
 
 const isPlanPart = (name: string) => name.startsWith('plan-drafts/');
 
-/** A local value with "draft" in its name is one. Practices, look-backs and plan parts keep several in one. */
+/** A local value with "draft" in its name is one. Practices, chain analyses and plan parts keep several in one. */
 export function countDrafts(local: LocalValues) {
   const names = local.names();
   const unfinished = ['unfinished-practices', 'unfinished-chains'].flatMap((name) =>

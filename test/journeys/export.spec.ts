@@ -67,7 +67,7 @@ test('Acceptance 10: the last 30 days are shared as a CSV whose rows match the e
   ]);
   expect(await wordsIn('PDF')).toEqual(['dinner', 'wired']);
   await tap(page, /Include notes/, 'checkbox');
-  await tap(page, /Include look-backs/, 'checkbox');
+  await tap(page, /Include chain analyses/, 'checkbox');
   expect([await wordsIn('CSV'), await wordsIn('PDF')]).toEqual([[], ['cancelled']]);
 });
 

@@ -88,7 +88,7 @@ test('own fields are filled in, stand in the week’s grid, and keep their histo
     .toEqual([false, false, false]);
 });
 
-test('a look-back is offered the next day, and never on the day or in the hours after a check-in', async ({
+test('a chain analysis is offered the next day, and never on the day or in the hours after a check-in', async ({
   page,
   newPerson,
 }) => {
@@ -108,7 +108,7 @@ test('a look-back is offered the next day, and never on the day or in the hours 
 
   await tap(page, 'Go back');
   await tap(page, '15 May 2024, filled in');
-  await inspect(page, 'editor-look-back');
+  await inspect(page, 'editor-chain-offer');
   await tap(page, /^Look back at Wed 15 May/);
   await expect(page).toHaveURL(/\/chain\/2024-05-15$/);
 });

@@ -19,7 +19,7 @@ const policy = html`
       <li>Your email address, to send you sign-in codes and answer your messages.</li>
       <li>Your settings, such as your name, time zone, reminder and crisis numbers.</li>
       <li>
-        What you save: diary cards, practices, look-backs, your safety plan and its contacts, quizzes,
+        What you save: diary cards, practices, chain analyses, your safety plan and its contacts, quizzes,
         meditations, milestones, and when you opened the help screen and what you chose there. Much of this is
         about your health.
       </li>

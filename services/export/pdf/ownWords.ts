@@ -1,4 +1,4 @@
-// What the person wrote in a week: notes and look-backs. Each paragraph finds its own direction.
+// What the person wrote in a week: notes and chain analyses. Each paragraph finds its own direction.
 import type { ChainAnalysis } from '@middlewater/core/records/activity';
 import { html } from 'ghtml';
 
@@ -15,8 +15,8 @@ const passage = (label: string, words: string) =>
   </tr>`;
 
 /** A table, since its heading is then printed again on any page that it runs on to. */
-const passages = (title: 'Notes' | 'Look-back', when: string, rows: string[]) =>
-  html`<table class="words ${title.toLowerCase()}">
+const passages = (title: 'Notes' | 'Chain analysis', when: string, rows: string[]) =>
+  html`<table class="words ${title.toLowerCase().replace(' ', '-')}">
     <colgroup>
       <col class="names" />
       <col />
@@ -34,8 +34,8 @@ const passages = (title: 'Notes' | 'Look-back', when: string, rows: string[]) =>
 
 const lookBack = ({ date, answers }: ChainAnalysis) =>
   passages(
-    'Look-back',
-    `A chain analysis of ${formatDay(date, 'weekday')} ${formatDay(date, 'dated')}`,
+    'Chain analysis',
+    `${formatDay(date, 'weekday')} ${formatDay(date, 'dated')}`,
     answers.map(({ prompt, text }) => passage(prompt, text)),
   );
 

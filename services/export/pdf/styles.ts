@@ -73,8 +73,8 @@ export const styles = `
   .sample { width: 16pt; border: 0.5pt solid #ccc; text-align: center; }
 
   .notes .names { width: 10%; }
-  .look-back { break-inside: avoid; }
-  .look-back .names { width: 25%; }
+  .chain-analysis { break-inside: avoid; }
+  .chain-analysis .names { width: 25%; }
   .words tbody th { padding-right: 8pt; color: #555; vertical-align: top; }
   .words tbody td { white-space: pre-wrap; unicode-bidi: plaintext; text-align: start; }
 `;
