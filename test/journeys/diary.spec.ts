@@ -62,7 +62,7 @@ test('sliders take a drag and the keyboard, untouched ones stay unrated, and any
   await tap(page, 'Wise Mind', 'checkbox');
   await tap(page, 'Choose skills');
   await inspect(page, 'skill-picker');
-  await type(page, 'Search skills', 'cope ahead');
+  await page.getByRole('searchbox', { name: 'Search skills' }).fill('cope ahead');
   await tap(page, /^Cope ahead$/i, 'checkbox');
   await tap(page, 'Done, 3 ticked');
   await inspect(page, 'editor');

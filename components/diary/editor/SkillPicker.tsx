@@ -3,11 +3,11 @@ import { moduleIds, type ModuleId } from '@middlewater/core/modules';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { SearchField } from '@/components/skills/SearchField';
 import { Button } from '@/components/ui/Button';
 import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
 import { modules } from '@/content/modules';
 import { skillsIn } from '@/content/skills';
@@ -42,13 +42,7 @@ export function SkillPicker({ chosen, onToggle, onClose }: Props) {
         <Button label={chosen.length > 0 ? `Done, ${chosen.length} ticked` : 'Done'} onPress={onClose} />
       }
     >
-      <TextField
-        label="Search skills"
-        value={query}
-        onChangeText={setQuery}
-        autoCorrect={false}
-        returnKeyType="search"
-      />
+      <SearchField label="Search skills" placeholder="Search skills" value={query} onChangeText={setQuery} />
       {!isSearching && (
         <Segments label="Module" options={moduleOptions} value={moduleId} onChange={setModuleId} />
       )}
