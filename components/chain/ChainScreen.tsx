@@ -1,4 +1,4 @@
-// A chain analysis: a guided look back at something acted on, run by the practice player.
+// A chain analysis: a guided way to look back at something acted on, run by the practice player.
 import type { Day } from '@middlewater/core/days';
 import { router } from 'expo-router';
 
@@ -7,7 +7,7 @@ import { Player } from '@/components/practice/Player';
 import { useDraft } from '@/components/practice/useDraft';
 import { useServices } from '@/components/shell/ServicesContext';
 import { Card } from '@/components/ui/Card';
-import { goBack } from '@/components/ui/navigation';
+import { goBack, useLeave } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
@@ -32,12 +32,13 @@ export function ChainScreen({ date }: { date: Day }) {
   const answers = answersIn(draft, chainSteps);
   const isBlank = answers.length === 0;
 
+  const leave = useLeave();
   const save = useAction(async () => {
     if (!store) return;
     await saveChainAnalysis(store, clock, date, draft);
     finish();
     showToast('Chain analysis saved.');
-    router.dismissTo('/chains');
+    leave(() => router.dismissTo('/chains'));
   });
   function close() {
     finish();
@@ -58,7 +59,7 @@ export function ChainScreen({ date }: { date: Day }) {
     <Player
       name="Chain analysis"
       accent={chainAccent}
-      opening={{ title: 'A look back', subtitle: formatDay(date, 'long'), body: <Opening /> }}
+      opening={{ title: 'Before you begin', subtitle: formatDay(date, 'long'), body: <Opening /> }}
       steps={chainSteps}
       closing={[isBlank ? blankEnding : ending]}
       finish={{

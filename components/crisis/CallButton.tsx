@@ -15,11 +15,10 @@ interface Props {
   name: string;
   number: string;
   accent: 'blue' | 'red';
-  onCall?: () => void;
 }
 
-export function CallButton({ name, number, accent, onCall }: Props) {
-  const { call, problem } = useReachOut(onCall);
+export function CallButton({ name, number, accent }: Props) {
+  const { call, problem } = useReachOut();
   return (
     <Column gap="xs">
       <Press

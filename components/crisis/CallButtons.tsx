@@ -3,24 +3,14 @@ import { Column } from '@/components/ui/Layout';
 import type { HelpNumbers } from '@/services/crisis/numbers';
 
 import { CallButton } from './CallButton';
-import { useHelpNumbers } from './useHelpNumbers';
 
-interface Props {
-  emergencyFirst?: boolean;
-  onCall?: () => void;
-}
-
-export function CallButtons(props: Props) {
-  return <CallButtonsFor numbers={useHelpNumbers()} {...props} />;
-}
-
-export function CallButtonsFor({ numbers, emergencyFirst, onCall }: Props & { numbers: HelpNumbers }) {
+export function CallButtons({ numbers, emergencyFirst }: { numbers: HelpNumbers; emergencyFirst?: boolean }) {
   const { crisisLine, lineName, emergencyNumber, emergencyName } = numbers;
-  const emergency = <CallButton name={emergencyName} number={emergencyNumber} accent="red" onCall={onCall} />;
+  const emergency = <CallButton name={emergencyName} number={emergencyNumber} accent="red" />;
   return (
     <Column>
       {emergencyFirst && emergency}
-      <CallButton name={lineName} number={crisisLine} accent="blue" onCall={onCall} />
+      <CallButton name={lineName} number={crisisLine} accent="blue" />
       {!emergencyFirst && emergency}
     </Column>
   );

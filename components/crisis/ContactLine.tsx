@@ -10,8 +10,8 @@ import { readyMessage } from '@/content/checkIn';
 
 import { useReachOut } from './useReachOut';
 
-export function ContactLine({ name, phone, onReach }: { name: string; phone: string; onReach?: () => void }) {
-  const { call, text, problem } = useReachOut(onReach);
+export function ContactLine({ name, phone }: { name: string; phone: string }) {
+  const { call, text, problem } = useReachOut();
   const look = { look: 'soft', accent: 'blue', grow: true, style: styles.button } as const;
   return (
     <Column gap="sm">

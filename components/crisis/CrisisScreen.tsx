@@ -42,7 +42,7 @@ export function CrisisScreen() {
 
   const footer = (
     <>
-      {checkIn?.saveFailed && <Problem message="Your card wasn't saved. You can go back and try again." />}
+      <Problem message={checkIn?.unsaved} />
       <OkayButton followsSave={!!opened} onLeave={() => choose('okay')} />
     </>
   );
@@ -55,7 +55,7 @@ export function CrisisScreen() {
       closingLine={disclaimer}
       footer={footer}
     >
-      <Lifelines numbers={numbers} emergencyFirst={isMedical} onReach={() => choose('calledLine')} />
+      <Lifelines numbers={numbers} emergencyFirst={isMedical} />
       {isTextLarge && <Text ink="muted">{subtitle}</Text>}
       <Notice message={notMonitored} icon="eye-off-outline" accent="muted" />
       <RowGroup>
@@ -69,7 +69,7 @@ export function CrisisScreen() {
         />
       </RowGroup>
       <UnlockRow />
-      <MyPeople onReach={() => choose('calledLine')} />
+      <MyPeople />
       <CrisisSkills onOpen={(id) => open(`/crisis/skill/${id}`, 'openedSkill')} />
       <LearnLinks />
     </Screen>

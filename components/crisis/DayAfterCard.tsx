@@ -1,9 +1,10 @@
 // Home's one gentle question on the day after a check-in.
 import { shouldAskAfter } from '@middlewater/core/dayAfter';
-import { shiftDay, type Day } from '@middlewater/core/days';
+import { shiftDay, wallTime, type Day } from '@middlewater/core/days';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { useClockReading } from '@/components/data/useClockReading';
 import { useProfile } from '@/components/data/useProfile';
 import { useRecords } from '@/components/data/useRecords';
 import { useRecordStore } from '@/components/data/useRecordStore';
@@ -24,6 +25,10 @@ export function DayAfterCard() {
   const yesterday = shiftDay(useToday(), -1);
   const events = useRecords('crisis-events', { from: yesterday, to: yesterday }).map(({ data }) => data);
   const { askedAfter } = useProfile();
+  const isDue = useClockReading((clock) => {
+    const now = clock.now();
+    return shouldAskAfter(yesterday, events, askedAfter, { now, hour: wallTime(now, clock.timeZone()).hour });
+  });
   const store = useRecordStore();
   const [answer, setAnswer] = useState<{ about: Day; isBetter: boolean }>();
 
@@ -39,7 +44,7 @@ export function DayAfterCard() {
   }
 
   const isAnswered = answer?.about === yesterday;
-  if (isAnswered ? !answer.isBetter : !shouldAskAfter(yesterday, events, askedAfter)) return null;
+  if (isAnswered ? !answer.isBetter : !isDue) return null;
   const { title, text } = isAnswered ? afterBetter : question;
   return (
     <Card accent="blue">

@@ -7,14 +7,13 @@ import { Column, Inline } from '@/components/ui/Layout';
 import { Problem } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { helplineFinderUrl, type CountryLines } from '@/content/crisisLines';
-import { callLink } from '@/services/crisis/links';
 import { helpNumbers } from '@/services/crisis/numbers';
 
-import { CallButtonsFor } from './CallButtons';
+import { CallButtons } from './CallButtons';
 import { useReachOut } from './useReachOut';
 
-export function ElsewhereNotice({ local, onCall }: { local?: CountryLines; onCall?: () => void }) {
-  const { open, problem } = useReachOut();
+export function ElsewhereNotice({ local }: { local: CountryLines | undefined }) {
+  const { open, openDialer, problem } = useReachOut();
   return (
     <Card>
       <Column gap="xxs">
@@ -25,18 +24,11 @@ export function ElsewhereNotice({ local, onCall }: { local?: CountryLines; onCal
             : 'Those numbers may not work where you are. Dial your local emergency number, or look up a line.'}
         </Text>
       </Column>
-      {local && <CallButtonsFor numbers={helpNumbers({}, local.region)} onCall={onCall} />}
+      {local && <CallButtons numbers={helpNumbers({}, local.region)} />}
       <Inline wrap>
         {/* iOS has no link to an empty keypad. */}
         {Platform.OS !== 'ios' && (
-          <Button
-            label="Open the dialer"
-            icon="keypad"
-            look="soft"
-            accent="blue"
-            grow
-            onPress={() => open(callLink(), 'Open the Phone app, and dial your local emergency number.')}
-          />
+          <Button label="Open the dialer" icon="keypad" look="soft" accent="blue" grow onPress={openDialer} />
         )}
         <Button
           label="Find a local line"

@@ -2,22 +2,21 @@
 import { Column } from '@/components/ui/Layout';
 import type { HelpNumbers } from '@/services/crisis/numbers';
 
-import { CallButtonsFor } from './CallButtons';
+import { CallButtons } from './CallButtons';
 import { ElsewhereNotice } from './ElsewhereNotice';
 import { TextLine } from './TextLine';
 
 interface Props {
   numbers: HelpNumbers;
   emergencyFirst?: boolean;
-  onReach?: () => void;
 }
 
-export function Lifelines({ numbers, emergencyFirst, onReach }: Props) {
+export function Lifelines({ numbers, emergencyFirst }: Props) {
   return (
     <Column>
-      <CallButtonsFor numbers={numbers} emergencyFirst={emergencyFirst} onCall={onReach} />
-      {numbers.textLine && <TextLine line={numbers.textLine} onText={onReach} />}
-      {numbers.mayBeForeign && <ElsewhereNotice onCall={onReach} />}
+      <CallButtons numbers={numbers} emergencyFirst={emergencyFirst} />
+      {numbers.textLine && <TextLine line={numbers.textLine} />}
+      {numbers.mayBeForeign && <ElsewhereNotice local={numbers.local} />}
     </Column>
   );
 }

@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/Section';
 
 import { ContactLine } from './ContactLine';
 
-export function MyPeople({ onReach }: { onReach: () => void }) {
+export function MyPeople() {
   const { people, professionals } = usePlan().plan;
   const reachable = [...people, ...professionals].flatMap(({ name, phone }) =>
     phone ? { name, phone } : [],
@@ -17,7 +17,7 @@ export function MyPeople({ onReach }: { onReach: () => void }) {
       <Card>
         <Column gap="xl">
           {reachable.map((contact, index) => (
-            <ContactLine key={index} {...contact} onReach={onReach} />
+            <ContactLine key={index} {...contact} />
           ))}
         </Column>
       </Card>

@@ -7,14 +7,8 @@ import { textLineLabel, type HelpNumbers } from '@/services/crisis/numbers';
 
 import { useReachOut } from './useReachOut';
 
-export function TextLine({
-  line,
-  onText,
-}: {
-  line: NonNullable<HelpNumbers['textLine']>;
-  onText?: () => void;
-}) {
-  const { text, problem } = useReachOut(onText);
+export function TextLine({ line }: { line: NonNullable<HelpNumbers['textLine']> }) {
+  const { text, problem } = useReachOut();
   return (
     <Column gap="xs">
       <Button

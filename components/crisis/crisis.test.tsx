@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
+import { unsavedWords } from '@/services/diary/entries';
 import { renderApp } from '@/test/native/renderApp';
 import { storeSignIn } from '@/test/phone/storeSignIn';
 import { createTestPhone } from '@/test/phone/testPhone';
@@ -36,7 +37,8 @@ it('Scenario 14: checks in and calls when nothing can be written', async () => {
   const openUrl = jest.fn(async () => {});
   const phone = await renderApp('/', { services: { openUrl, region: () => 'US' } });
   phone.faults.diskFull = true;
-  act(() => openCheckIn({ cause: 'selfHarmAct', entryId: null, date: '2027-01-15', saveFailed: true }));
+  const unsaved = unsavedWords(new Error('The disk is full'));
+  act(() => openCheckIn({ cause: 'selfHarmAct', entryId: null, date: '2027-01-15', unsaved }));
   await settle();
   // The second half of a double tap on Save lands here.
   await press("I'm okay for now");

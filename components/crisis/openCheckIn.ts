@@ -5,22 +5,18 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { createStore } from 'zustand/vanilla';
 
-import { goBack } from '@/components/ui/navigation';
-
 export interface CheckIn {
   cause: CrisisCause;
   entryId: string | null;
   date: Day;
-  saveFailed?: boolean;
+  /** What to say of a card that was not saved. */
+  unsaved?: string;
 }
 
 const waiting = createStore<CheckIn | null>(() => null);
 
-/** With `replace`, the screen that asked for it closes first. */
-export function openCheckIn({ replace, ...checkIn }: CheckIn & { replace?: boolean }) {
+export function openCheckIn(checkIn: CheckIn) {
   waiting.setState(checkIn, true);
-  // Crisis is in the root stack, where router.replace would close the tabs as well.
-  if (replace) goBack();
   router.push('/crisis');
 }
 

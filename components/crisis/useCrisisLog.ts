@@ -1,40 +1,35 @@
-// Logs one CrisisEvent for a visit, and returns the function that updates it with the latest choice.
-import { wallTime } from '@middlewater/core/days';
-import type { CrisisEvent } from '@middlewater/core/records/activity';
-import { useEffect, useRef } from 'react';
+// Logs visits to Crisis, and the calls made there or on any other page of help.
+import { useEffect, useState } from 'react';
 
 import { useSessionState } from '@/components/data/useSessionState';
 import { useServices } from '@/components/shell/ServicesContext';
-import type { RecordStore } from '@/services/records/store';
+import { createVisit, type Choice, type Visit } from '@/services/crisis/visit';
 
 import type { CheckIn } from './openCheckIn';
 
-/** Help never waits for the log, and never mentions that it failed. */
-const log = (store: RecordStore | null, event: CrisisEvent) =>
-  void store?.save('crisis-events', event.id, event).catch(() => undefined);
+const openVisits = new Set<Visit>();
 
-export function useCrisisLog(checkIn: CheckIn | null) {
-  const { clock, crypto } = useServices();
+function useVisit(checkIn: CheckIn | null) {
+  const services = useServices();
+  const [visit] = useState(() => createVisit(services, checkIn));
   // Writing shows nothing, so a visit from the lock screen is logged too.
-  const store = useSessionState((state) => state.store);
-  const event = useRef<CrisisEvent>(null);
+  return { visit, store: useSessionState((state) => state.store) };
+}
 
+/** Logs this visit, and returns the function that updates it with a choice. */
+export function useCrisisLog(checkIn: CheckIn | null) {
+  const { visit, store } = useVisit(checkIn);
   // At a cold start the store opens after the screen, and the event is written then.
+  useEffect(() => void visit.log(store, 'dismissed'), [visit, store]);
   useEffect(() => {
-    event.current ??= {
-      id: crypto.uuid(),
-      diaryEntryId: checkIn?.entryId ?? null,
-      date: wallTime(clock.now(), clock.timeZone()).day,
-      triggeredAt: clock.now().toISOString(),
-      trigger: checkIn ? 'diary' : 'manual',
-      choice: 'dismissed',
-    };
-    log(store, event.current);
-  }, [store, checkIn, clock, crypto]);
+    openVisits.add(visit);
+    return () => void openVisits.delete(visit);
+  }, [visit]);
+  return (choice: Choice) => void visit.log(store, choice);
+}
 
-  return (choice: CrisisEvent['choice']) => {
-    if (!event.current) return;
-    event.current = { ...event.current, choice };
-    log(store, event.current);
-  };
+/** A call belongs to the visit that led to it. With Crisis closed, it is a visit of its own. */
+export function useCallLog() {
+  const { visit, store } = useVisit(null);
+  return () => void ([...openVisits].at(-1) ?? visit).log(store, 'calledLine');
 }

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useRecordStore } from '@/components/data/useRecordStore';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { goBack } from '@/components/ui/navigation';
+import { useLeave } from '@/components/ui/navigation';
 import { Problem } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
 import { useAction } from '@/components/ui/useAction';
@@ -15,10 +15,11 @@ import { formatDay } from '@/services/wording';
 export function DeleteEntry({ date, what }: { date: Day; what: 'entry' | 'history' }) {
   const store = useRecordStore();
   const [isAsking, setAsking] = useState(false);
+  const leave = useLeave();
   const deletion = useAction(async () => {
     if (!store) return;
     await deleteEntry(store, date);
-    goBack();
+    leave();
     showToast('Deleted');
   });
   return (

@@ -1,5 +1,6 @@
 // Home's card for today's diary. It shows no rating, since Home is what an onlooker sees.
 import { useRecord } from '@/components/data/useRecord';
+import { useSyncStatus } from '@/components/data/useSyncStatus';
 import { useToday } from '@/components/data/useToday';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -17,6 +18,11 @@ const stages = {
     action: "Fill in today's card",
     look: 'filled',
   },
+  downloading: {
+    status: 'If you filled it in on another phone, it may still be on its way.',
+    action: "Fill in today's card",
+    look: 'soft',
+  },
   drafted: { status: 'Started, and not saved yet.', action: "Finish today's card", look: 'filled' },
   saved: { status: 'Filled in. You can add to it at any time.', action: "Edit today's card", look: 'soft' },
 } as const;
@@ -26,7 +32,8 @@ export function TodayCard() {
   const entry = useRecord('diary', today);
   const hasDraft = useDraftedDays().includes(today);
   const openEntry = useOpenEntry();
-  const { status, action, look } = hasDraft ? stages.drafted : stages[entry ? 'saved' : 'empty'];
+  const absent = useSyncStatus().firstDownload === null ? 'empty' : 'downloading';
+  const { status, action, look } = hasDraft ? stages.drafted : stages[entry ? 'saved' : absent];
   return (
     <Card accent="green">
       <Column gap="xxs">

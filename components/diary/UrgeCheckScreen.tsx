@@ -9,6 +9,7 @@ import { useToday } from '@/components/data/useToday';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
+import { useLeave } from '@/components/ui/navigation';
 import { Problem } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -28,12 +29,13 @@ export function UrgeCheckScreen() {
   const measures = useMeasures([]);
   const [card, setCard] = useState(blankCard);
   const [isDone, setDone] = useState(false);
+  const leave = useLeave();
   const check = useAction(async () => {
     if (!store || isBlank(card)) throw new ExplainedError('Rate an urge, or tap "No urges today".');
     const cause = await findCause(store, card, today, today);
     if (!cause) return setDone(true);
     // The Paywall closes too, so that leaving the check-in does not lead to an offer.
-    if (router.canDismiss()) router.dismissAll();
+    leave(() => router.canDismiss() && router.dismissAll());
     openCheckIn({ cause, entryId: null, date: today });
   });
 

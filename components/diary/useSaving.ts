@@ -5,10 +5,10 @@ import { router, useNavigation } from 'expo-router';
 import { openCheckIn } from '@/components/crisis/openCheckIn';
 import { useRecordStore } from '@/components/data/useRecordStore';
 import { paywallFor } from '@/components/premium/useAccess';
-import { goBack } from '@/components/ui/navigation';
+import { useLeave } from '@/components/ui/navigation';
 import { showToast } from '@/components/ui/Toast';
 import { useAction } from '@/components/ui/useAction';
-import { DiaryFull, newEntry, type SaveOutcome } from '@/services/diary/entries';
+import { DiaryFull, newEntry, unsavedWords, type SaveOutcome } from '@/services/diary/entries';
 import type { RecordStore } from '@/services/records/store';
 
 interface Saving {
@@ -22,17 +22,16 @@ interface Saving {
 export function useSaving({ date, save, toast, closes = false }: Saving) {
   const store = useRecordStore();
   const screen = useNavigation();
+  const leave = useLeave();
   return useAction(async () => {
     // A second tap can land while the screen slides away.
     if (!store || !screen.isFocused()) return;
     const { cause, entryId, failure } = await save(store);
-    // The person may have gone to Crisis meanwhile, and that must be neither closed nor covered by an offer.
-    const isInFront = screen.isFocused();
-    const leaves = closes && isInFront && !failure;
 
-    if (cause) openCheckIn({ cause, entryId, date, saveFailed: !!failure, replace: leaves });
-    else if (leaves) goBack();
-    else if (failure instanceof DiaryFull && isInFront) router.push(paywallFor(newEntry(store)));
+    if (closes && !failure) leave();
+    if (cause) openCheckIn({ cause, entryId, date, unsaved: unsavedWords(failure) });
+    // The person may have gone to Crisis meanwhile, and no offer may cover that.
+    else if (failure instanceof DiaryFull && screen.isFocused()) router.push(paywallFor(newEntry(store)));
 
     if (failure) throw failure;
     if (!cause) showToast(toast);

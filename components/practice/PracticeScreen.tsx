@@ -9,6 +9,7 @@ import { useRecordStore } from '@/components/data/useRecordStore';
 import { paywallFor, useAccess } from '@/components/premium/useAccess';
 import { useServices } from '@/components/shell/ServicesContext';
 import { Card } from '@/components/ui/Card';
+import { useLeave } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
@@ -48,13 +49,14 @@ function Practice({ skill }: { skill: Skill }) {
   const { helpfulness } = draft;
   const unrated = triedToSave && helpfulness === undefined;
 
+  const leave = useLeave();
   const save = useAction(async () => {
     setTriedToSave(true);
     if (!store || helpfulness === undefined) return;
     await savePractice(store, clock, skill, { ...draft, helpfulness });
     finish();
     showToast('Practice saved.');
-    router.dismissTo(`/skill/${skill.id}`);
+    leave(() => router.dismissTo(`/skill/${skill.id}`));
   });
 
   const parts = { skill, draft, onChange };

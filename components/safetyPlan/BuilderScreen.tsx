@@ -3,7 +3,7 @@ import { planParts, type PlanPart } from '@middlewater/core/safetyPlan';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { goBack } from '@/components/ui/navigation';
+import { goBack, useLeave } from '@/components/ui/navigation';
 import { StepBar } from '@/components/ui/Progress';
 
 import { BuilderStep } from './BuilderStep';
@@ -18,8 +18,10 @@ function showPlan() {
 export function BuilderScreen({ only }: { only?: PlanPart }) {
   const [part, setPart] = useState<PlanPart>(planParts[0]);
   const { status } = usePlan();
+  const leave = useLeave();
+  const finish = () => leave(showPlan);
   if (status === 'downloading') return <NoPlanScreen status={status} />;
-  if (only) return <BuilderStep part={only} isLast onNext={showPlan} />;
+  if (only) return <BuilderStep part={only} isLast onNext={finish} />;
 
   const index = planParts.indexOf(part);
   const previous = planParts[index - 1];
@@ -31,7 +33,7 @@ export function BuilderScreen({ only }: { only?: PlanPart }) {
       progress={<StepBar step={index + 1} of={planParts.length} />}
       isLast={!next}
       onBack={previous && (() => setPart(previous))}
-      onNext={next ? () => setPart(next) : showPlan}
+      onNext={next ? () => setPart(next) : finish}
     />
   );
 }

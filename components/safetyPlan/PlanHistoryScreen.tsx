@@ -8,7 +8,7 @@ import { useServices } from '@/components/shell/ServicesContext';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
-import { goBack } from '@/components/ui/navigation';
+import { useLeave } from '@/components/ui/navigation';
 import { Problem } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -43,11 +43,12 @@ export function PlanHistoryScreen() {
 function Version({ version }: { version: Replaced<'safety-plan'> }) {
   const store = useRecordStore();
   const { crypto } = useServices();
+  const leave = useLeave();
   const restore = useAction(async () => {
     if (!store) return;
     await restorePlan(store, version, crypto.uuid());
     showToast('Plan restored');
-    goBack();
+    leave();
   });
   return (
     <CardPart title="Replaced version" hint={`Saved ${formatMoment(version.updatedAt)}`}>

@@ -7,7 +7,7 @@ import { useRecordStore } from '@/components/data/useRecordStore';
 import { useSessionState } from '@/components/data/useSessionState';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { goBack } from '@/components/ui/navigation';
+import { useLeave } from '@/components/ui/navigation';
 import { Problem } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
@@ -22,13 +22,14 @@ export function NameScreen() {
   const [draft, setDraft] = useLocalValue<string>('name-draft');
   const name = draft ?? displayName;
   const [tried, setTried] = useState(false);
+  const leave = useLeave();
   const save = useAction(async () => {
     setTried(true);
     if (problemWithName(name)) return;
     await store?.saveProfile({ displayName: name });
     setDraft(null);
     showToast('Name saved');
-    goBack();
+    leave();
   });
 
   return (

@@ -6,7 +6,7 @@ import { useProfile } from '@/components/data/useProfile';
 import { useRecordStore } from '@/components/data/useRecordStore';
 import { useServices } from '@/components/shell/ServicesContext';
 import { Button } from '@/components/ui/Button';
-import { goBack } from '@/components/ui/navigation';
+import { useLeave } from '@/components/ui/navigation';
 import { Notice, Problem } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
@@ -21,6 +21,7 @@ export function NumbersScreen() {
   const saved = typedFromProfile(useProfile(), region);
   const [draft, setDraft] = useLocalValue<TypedNumbers>('numbers-draft');
   const [tried, setTried] = useState(false);
+  const leave = useLeave();
   const save = useAction(async () => {
     setTried(true);
     const numbers = numbersToSave(draft ?? saved, region);
@@ -28,7 +29,7 @@ export function NumbersScreen() {
     await store?.saveProfile(numbers);
     setDraft(null);
     showToast('Crisis numbers saved');
-    goBack();
+    leave();
   });
 
   return (

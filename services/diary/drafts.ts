@@ -51,6 +51,20 @@ export function changeDraft(
 
 export const discardDraft = (store: RecordStore, date: Day) => store.local.set(draftName(date), null);
 
+/** After a save. Anything changed while the write was under way stays as a draft of the entry just saved. */
+export function settleDraft(store: RecordStore, date: Day, saved: Draft) {
+  const latest = store.local.get<Draft>(draftName(date));
+  if (!latest || latest === saved) discardDraft(store, date);
+  else store.local.set(draftName(date), { ...latest, base: store.baseOf('diary', date) });
+}
+
+/** Whether the day's draft stands over a version of the entry that it did not begin from. */
+export function hidesChange(store: RecordStore, date: Day) {
+  const draft = store.local.get<Draft>(draftName(date));
+  if (!draft || !store.get('diary', date)) return false;
+  return draft.base.lineage.at(-1) !== store.baseOf('diary', date).lineage.at(-1);
+}
+
 /** Gives a new card another date. Changes to a saved entry stay where they are, and no draft is written over. */
 export function redateDraft(store: RecordStore, from: Day, to: Day) {
   const moving = store.local.get<Draft>(draftName(from));

@@ -6,8 +6,8 @@ import { expect, test, vi } from 'vitest';
 import { offlinePhone, pulled } from '@/test/phone/offlinePhone';
 import { entryFor } from '@/test/phone/records';
 
-import { changeDraft, draftedDays, draftFor, redateDraft } from './drafts';
-import { DiaryFull, restoreVersion, saveDraft } from './entries';
+import { changeDraft, draftedDays, draftFor, hidesChange, redateDraft } from './drafts';
+import { DiaryFull, restoreVersion, saveDraft, unsavedWords } from './entries';
 import { findCause } from './findCause';
 import { saveField } from './ownFields';
 
@@ -75,6 +75,7 @@ test('words typed while a save is under way stay as a draft', async () => {
   write(phone, today, { note: 'First, and more' });
   await saving;
   expect(draftFor(phone.store, today).card.note).toBe('First, and more');
+  expect(hidesChange(phone.store, today)).toBe(false);
 });
 
 test('a draft begun below the limit is kept at it, and still fires the rule', async () => {
@@ -85,6 +86,7 @@ test('a draft begun below the limit is kept at it, and still fires the rule', as
   }
   expect(await save(phone)).toEqual({ cause: 'strongUrge', entryId: null, failure: expect.any(DiaryFull) });
   expect(draftedDays(phone.store)).toEqual([today]);
+  expect(unsavedWords(new DiaryFull())).toBe('Your card is kept as a draft on this phone.');
   expect((await saveDraft(phone.store, phone.services, today, true)).failure).toBeUndefined();
 });
 
@@ -108,6 +110,19 @@ test('restoring back and forth loses no version and repeats none', async () => {
       .map(({ data }) => data.note)
       .sort(),
   ).toEqual(['One', 'Other']);
+});
+
+test("an entry with a newer app's emotion and urge can be edited, replaced and restored, and keeps them", async () => {
+  const phone = await offlinePhone();
+  const { store, services } = phone;
+  const newer = { emotions: { joy: 1, guilt: 2 }, urges: { gambling: { level: 1, acted: false } } };
+  await store.exchange.absorb([pulled('diary', today, entryFor(today, 'Theirs', newer))]);
+  write(phone, today, { note: 'Edited' });
+  expect((await save(phone)).failure).toBeUndefined();
+
+  expect((await restoreVersion(store, services, entryFor(today, 'Older'))).failure).toBeUndefined();
+  await restoreVersion(store, services, store.replacedVersions('diary', today)[0].data);
+  expect(store.get('diary', today).data).toMatchObject({ note: 'Edited', ...newer });
 });
 
 test('a thirteenth field is refused until one is retired', async () => {

@@ -12,7 +12,7 @@ import { ExplainedError } from '@/services/problems';
 import type { RecordStore } from '@/services/records/store';
 import type { DataServices } from '@/types/services';
 
-import { discardDraft, draftFor, draftName, type Draft } from './drafts';
+import { discardDraft, draftedDays, draftFor, settleDraft, type Draft } from './drafts';
 import { findCause } from './findCause';
 
 type Tools = Pick<DataServices, 'clock' | 'crypto'>;
@@ -29,10 +29,22 @@ export class DiaryFull extends ExplainedError {
   override message = `The free diary holds ${limits.freeEntries} entries, so this card is kept as a draft for now.`;
 }
 
+/** For the check-in, where nothing is for sale, so it does not name the free limit. */
+export function unsavedWords(failure: unknown) {
+  if (!failure) return undefined;
+  return failure instanceof DiaryFull
+    ? 'Your card is kept as a draft on this phone.'
+    : "Your card wasn't saved. You can go back and try again.";
+}
+
 export const newEntry = (store: RecordStore): Feature => ({
   type: 'newEntry',
   savedEntries: store.summary()?.entries ?? 0,
 });
+
+/** A day that has been begun always opens. Any other leads to the Paywall once the free diary is full. */
+export const mayOpenDay = (store: RecordStore, date: Day, premium: boolean) =>
+  !!store.get('diary', date) || draftedDays(store).includes(date) || mayOpen(premium, newEntry(store));
 
 async function withCrisisRule(
   store: RecordStore,
@@ -67,8 +79,7 @@ export function saveDraft(store: RecordStore, tools: Tools, date: Day, premium: 
     const isNew = !draft.entryId && !store.get('diary', date);
     if (isNew && !mayOpen(premium, newEntry(store))) throw new DiaryFull();
     await store.save('diary', date, entry, draft.base);
-    // Anything changed while the write was under way is still unsaved.
-    if (store.local.get(draftName(date)) === draft) discardDraft(store, date);
+    settleDraft(store, date, draft);
   });
 }
 
@@ -94,7 +105,8 @@ export function restoreVersion(store: RecordStore, tools: Tools, version: DiaryE
   });
 }
 
+/** Another phone's edit that a draft was hiding has not been seen, so it stays as a Replaced version. */
 export async function deleteEntry(store: RecordStore, date: Day) {
-  await store.remove('diary', date);
+  await store.remove('diary', date, draftFor(store, date).base);
   discardDraft(store, date);
 }

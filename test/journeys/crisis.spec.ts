@@ -47,13 +47,21 @@ test('signed out and offline, one tap reaches the numbers, the skills and the pa
   await see(page, 'Sign in with email');
 });
 
-test("a phone shows its own country's lines, or says whose they are", async ({ newPhone }) => {
+test("a phone shows its own country's lines, or says whose they are", async ({ newPhone, newPerson }) => {
   const british = await newPhone({ locale: 'en-GB' });
   await british.goto('/crisis');
   const dialled = await watchDialer(british);
   for (const name of ['Call 116 123', 'Call 999', 'Text SHOUT to 85258']) await tap(british, name);
   expect(await dialled()).toEqual(['tel:116123', 'tel:999', 'sms:85258?body=SHOUT']);
   await expect(shown(british, '988')).toHaveCount(0);
+
+  const robin = await newPerson();
+  await robin.has('profile', 'crisisLine', { value: '988' });
+  await robin.has('profile', 'emergencyNumber', { value: '911' });
+  await british.goto('/');
+  await robin.signInOn(british);
+  await tap(british, "I'm struggling");
+  await expect(button(british, /^Call /)).toHaveText([/988/, /911/, /116 123/, /999/]);
 
   const kenyan = await newPhone({ locale: 'en-KE' });
   await kenyan.goto('/crisis');
@@ -114,7 +122,25 @@ test('each visit is logged with its choice, and skills that have helped are mark
   await tap(page, "I'm okay for now");
   await see(page, 'Hello, Robin');
   await tap(page, "I'm struggling");
-  await expect.poll(logged).toEqual(['dismissed', 'okay']);
+  await expect.poll(logged).toEqual(['dismissed', 'meditated']);
+  await tap(page, "I'm okay for now");
+  await expect.poll(logged).toEqual(['meditated', 'okay']);
+
+  for (const name of [/^My safety plan/, crisisPages[0].title]) {
+    await tap(page, "I'm struggling");
+    await tap(page, name);
+    await expect(page).toHaveURL(/crisis\/./);
+    await tap(page, 'Call 988');
+    await tap(page, 'Go back');
+    await tap(page, "I'm okay for now");
+  }
+  await expect.poll(logged).toEqual(['calledLine', 'calledLine', 'meditated', 'okay']);
+
+  await page.goto('/crisis/plan');
+  await see(page, 'Best written in a calm moment');
+  await watchDialer(page);
+  await tap(page, 'Text 988');
+  await expect.poll(logged).toEqual(['calledLine', 'calledLine', 'calledLine', 'meditated', 'okay']);
 });
 
 test('Home asks how things are on the day after a check-in, once, on any phone', async ({

@@ -221,7 +221,7 @@ test('a chain analysis is found on a second phone, and deleted there', async ({
   await tap(page, 'Look back on a day');
   await inspect(page, 'chain-day');
   await tap(page, 'Yesterday');
-  await expect(title(page, 'A look back')).toBeVisible();
+  await expect(title(page, 'Before you begin')).toBeVisible();
   await inspect(page, 'chain-opening');
   await tap(page, 'Begin');
   await type(page, answer, 'I drank after the call');

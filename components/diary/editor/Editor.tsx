@@ -5,7 +5,6 @@ import { useState } from 'react';
 
 import { useToday } from '@/components/data/useToday';
 import { Column } from '@/components/ui/Layout';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { formatDay } from '@/services/wording';
@@ -15,7 +14,8 @@ import { LookBackOffers } from '../LookBackOffers';
 import { useMeasures } from '../useMeasures';
 import { CardPart } from './CardPart';
 import { DiscardDraft } from './DiscardDraft';
-import { HistoryLink, SyncTrouble } from './EntryNotices';
+import { DraftNotice } from './DraftNotice';
+import { HistoryLink, StillDownloading, SyncTrouble } from './EntryNotices';
 import { MeasuresCard } from './MeasuresCard';
 import { SaveButton } from './SaveButton';
 import { SkillsCard } from './SkillsCard';
@@ -44,24 +44,17 @@ export function Editor({ date }: { date: Day }) {
 }
 
 function CardForm({ date }: { date: Day }) {
-  const { saved, draft, card, change } = useCard(date);
+  const { saved, draft, isOvertaken, card, change } = useCard(date);
   const measures = useMeasures(saved ? [saved.data, card] : [card]);
   // A notice that came with the first answer would move the sliders under the person's thumb.
   const [isResumed, setResumed] = useState(draft !== undefined);
   if (isResumed && !draft) setResumed(false);
+  const hasNotice = isResumed || isOvertaken;
 
   return (
     <>
-      {saved && <SyncTrouble entry={saved} />}
-      {isResumed && (
-        <Notice
-          icon="pencil"
-          accent="muted"
-          message="This is your draft, as you left it. It isn't saved yet."
-        >
-          <DiscardDraft date={date} />
-        </Notice>
-      )}
+      {saved ? <SyncTrouble entry={saved} /> : <StillDownloading />}
+      {hasNotice && <DraftNotice date={date} isOvertaken={isOvertaken} />}
 
       <MeasuresCard group="emotion" measures={measures} card={card} onChange={change} />
       <UrgesCard measures={measures} card={card} onChange={change} />
@@ -79,7 +72,7 @@ function CardForm({ date }: { date: Day }) {
       </CardPart>
       <Column gap="xs">
         <HistoryLink date={date} />
-        {draft && !isResumed && <DiscardDraft date={date} />}
+        {draft && !hasNotice && <DiscardDraft date={date} />}
         {saved && <DeleteEntry date={date} what="entry" />}
       </Column>
     </>

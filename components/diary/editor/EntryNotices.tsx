@@ -1,14 +1,25 @@
-// What the editor says of an entry that met another phone's, or that the server refused.
+// What the editor says of an entry that may not have arrived, that met another phone's, or that the server refused.
 import type { Day } from '@middlewater/core/days';
 
 import { useReplacedVersions } from '@/components/data/useReplacedVersions';
 import { useSyncNow } from '@/components/data/useSyncNow';
+import { useSyncStatus } from '@/components/data/useSyncStatus';
 import { Button } from '@/components/ui/Button';
 import { Notice, Problem } from '@/components/ui/Notice';
 import { useAction } from '@/components/ui/useAction';
 import type { Held } from '@/services/records/types';
 
 import { openHistory } from '../useOpenEntry';
+
+export function StillDownloading() {
+  if (useSyncStatus().firstDownload === null) return null;
+  return (
+    <Notice
+      icon="cloud-download-outline"
+      message="Your history is still arriving, so a card for this day may be on its way. You can write now, and neither will be lost."
+    />
+  );
+}
 
 export function SyncTrouble({ entry }: { entry: Held<'diary'> }) {
   const retry = useAction(useSyncNow());

@@ -6,7 +6,8 @@ import { useLocalValue } from '@/components/data/useLocalValue';
 import { useRecord } from '@/components/data/useRecord';
 import { useRecords } from '@/components/data/useRecords';
 import { useRecordStore } from '@/components/data/useRecordStore';
-import { changeDraft, draftName, type Draft } from '@/services/diary/drafts';
+import { useWatched } from '@/components/data/useWatched';
+import { changeDraft, draftName, hidesChange, type Draft } from '@/services/diary/drafts';
 
 /** It takes a function of the card, so that one answer renders only its own control again. */
 export type ChangeCard = (change: (card: CardAnswers) => CardAnswers, typed?: Draft['typed']) => void;
@@ -16,8 +17,9 @@ export function useCard(date: Day) {
   const saved = useRecord('diary', date);
   const practices = useRecords('practices', { from: date, to: date });
   const [draft] = useLocalValue<Draft>(draftName(date));
+  const isOvertaken = useWatched(store?.state, () => !!store && !!draft && hidesChange(store, date));
   const change: ChangeCard = (how, typed) => {
     if (store) changeDraft(store, date, how, typed);
   };
-  return { saved, draft, card: draft?.card ?? startingCard(saved, practices), change };
+  return { saved, draft, isOvertaken, card: draft?.card ?? startingCard(saved, practices), change };
 }
