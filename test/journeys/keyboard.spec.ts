@@ -35,7 +35,8 @@ async function signInByKeys(phone, server, email) {
   await phone.keyboard.insertText(email);
   await phone.keyboard.press('Enter');
   await keys.expectFocus('Six-digit code', 'textbox');
-  await phone.keyboard.type(server.codeFor(email));
+  // In one go: react-native-web puts the caret back if a key comes before a new field's effects have run.
+  await phone.keyboard.insertText(server.codeFor(email));
 }
 
 test('signing in and onboarding', async ({ page, server, keys }) => {
@@ -166,7 +167,7 @@ test('deleting the account', async ({ page, person, keys }) => {
   await keys.enter('Delete account', 'Delete account');
   await keys.enter('Continue');
   await keys.expectFocus('Type DELETE to confirm', 'textbox');
-  await page.keyboard.type('DELETE', { delay: 20 });
+  await page.keyboard.insertText('DELETE');
   await keys.enter('Delete my account');
   await expect(page.getByRole('status')).toContainText('Your account has been deleted');
   await keys.expectFocus('Middlewater');
