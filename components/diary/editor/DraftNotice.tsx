@@ -14,7 +14,7 @@ const overtaken = {
   icon: 'git-compare-outline',
   accent: 'clay',
   message:
-    "This day's saved card has changed since you began this draft. Discard the draft to see it, or save, and both are kept in the entry's history.",
+    "This day's saved card has changed since you began this draft. Discard the draft to see it. If you save instead, both are kept.",
 } as const;
 
 export function DraftNotice({ date, isOvertaken }: { date: Day; isOvertaken: boolean }) {
