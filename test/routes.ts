@@ -39,7 +39,7 @@ const samples = {
 const titles = {
   '/': 'Hello, Robin',
   '/+not-found': 'Nothing here',
-  '/chain/[date]': 'A look back',
+  '/chain/[date]': 'Before you begin',
   '/chains': 'Chain analysis',
   '/crisis': "You're not alone",
   '/crisis/learn/[page]': 'How urges rise and pass',
