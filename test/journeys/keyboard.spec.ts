@@ -57,7 +57,7 @@ test('a diary card, its check-in and a call', async ({ page, person, keys }) => 
   await keys.rate('Sadness', 4);
   await keys.rate('Self-harm', 3);
   await keys.enter('Choose skills', 'Skills used');
-  await keys.write('Search skills', 'STOP');
+  await keys.write('Search skills', 'STOP', 'searchbox');
   await keys.tick(/^STOP/, 'checkbox');
   await keys.enter('Done, 1 ticked');
   await keys.expectFocus('Choose skills', 'button');

@@ -61,8 +61,8 @@ export function keysOf(phone: Page) {
       await phone.keyboard.press('Space');
       await expectFocus(heading);
     },
-    async write(name, text) {
-      await tabTo(name, 'textbox');
+    async write(name, text, role = 'textbox') {
+      await tabTo(name, role);
       await phone.keyboard.insertText(text);
     },
     /** From "not rated". */
