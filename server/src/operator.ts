@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { sweepExpired } from './auth/sweep';
 import { systemClock, type Storage } from './context';
+import { noTimeout } from './database/connect';
 import { rotateDataKey } from './encryption/rotate';
 import { exitWith } from './exitWith';
 import { openStorage } from './openStorage';
@@ -62,7 +63,7 @@ async function main([name = '', ...words]: string[]) {
   const run = commands.get(name)?.(words);
   if (!run) throw new Error(usage);
   const { DATABASE_URL, DATA_KEY, OLD_DATA_KEY } = readSettings(storageSettings, process.env);
-  const storage = await openStorage(DATABASE_URL, { current: DATA_KEY, old: OLD_DATA_KEY });
+  const storage = await openStorage(DATABASE_URL, { current: DATA_KEY, old: OLD_DATA_KEY }, noTimeout);
   console.log(await run({ ...storage, clock: systemClock }));
   await storage.db.close();
 }

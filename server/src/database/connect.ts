@@ -1,4 +1,6 @@
 // The connection pool, and the two ways of reaching users' rows through row-level security.
+import { Socket } from 'node:net';
+
 import { Kysely, PostgresDialect, sql, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
 
@@ -18,7 +20,17 @@ export interface Database {
   close(): Promise<void>;
 }
 
-function createPool(connectionString: string) {
+// Above the 10 s after which the pool closes an idle connection, and below the 20 s that a phone waits.
+const requestTimeoutMs = 15 * second;
+export const noTimeout = 0;
+
+// pg's own query_timeout would leave the connection in the pool, where a late `begin` could swallow another's write.
+function socketWithTimeout(timeoutMs: number) {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMs, () => socket.destroy(new Error('The database did not answer in time')));
+}
+
+function createPool(connectionString: string, timeoutMs: number) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
@@ -27,6 +39,8 @@ function createPool(connectionString: string) {
     application_name: 'middlewater',
     keepAlive: true,
     connectionTimeoutMillis: 10 * second,
+    statement_timeout: timeoutMs,
+    stream: () => socketWithTimeout(timeoutMs),
     idle_in_transaction_session_timeout: minute,
     // A built-in role that both the owner and a superuser may take, and that can't bypass row-level security.
     onConnect: (client) => client.query('set role pg_database_owner'),
@@ -36,8 +50,8 @@ function createPool(connectionString: string) {
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }
 
-export async function connect(url: string): Promise<Database> {
-  const pool = createPool(url);
+export async function connect(url: string, timeoutMs = requestTimeoutMs): Promise<Database> {
+  const pool = createPool(url, timeoutMs);
   try {
     await pool.query('select 1');
   } catch (cause) {
