@@ -198,6 +198,37 @@ test('a refused record says why, holds up no other, and goes through once the se
   expect(phone.entry()).toEqual(synced('refused'));
 });
 
+test('a record that the server fails on stays pending, and holds up neither the others nor the pull', async () => {
+  const [phone, other] = await signedInPhones(2);
+  await other.write('from elsewhere', { date: '2027-01-03' });
+  phone.line.tamper = async ({ url }, pass) =>
+    url.endsWith(today) ? new Response('', { status: 500 }) : pass();
+  await phone.write('stuck');
+  await phone.write('fine', { date: '2027-01-04' });
+  expect(phone.entry().state).toBe('pending');
+  expect(phone.entry('2027-01-04')).toEqual(synced('fine'));
+  expect(phone.entry('2027-01-03')).toEqual(synced('from elsewhere'));
+  expect(phone.sync.state.getState().problem.code).toBe('unavailable');
+
+  phone.line.tamper = undefined;
+  await phone.sync.now();
+  expect(phone.entry()).toEqual(synced('stuck'));
+});
+
+test.each([
+  ['the second server failure in a row', 2, async () => new Response('', { status: 503 })],
+  ['the first failed connection', 1, () => Promise.reject(new TypeError('Lost'))],
+])('a round stops at %s', async (_, requests, tamper) => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  const [phone] = await signedInPhones(1);
+  phone.line.tamper = tamper;
+  for (const date of eachDay(lastDays(4, today))) await phone.write('waiting', { date });
+  phone.line.requests.length = 0;
+  await phone.sync.now();
+  expect(phone.line.requests).toHaveLength(requests);
+  expect(phone.store.state.getState().pending).toBe(4);
+});
+
 test('a download that breaks off keeps what it has, and carries on from there', async () => {
   const [phone, other] = await signedInPhones(2);
   await other.write('on the first page');

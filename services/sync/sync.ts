@@ -48,19 +48,27 @@ export function createSync(store: RecordStore, { send, serverLeadMs }: Connectio
   let retriesRefused = false;
   let isStopped = false;
 
+  const toSend = () => exchange.waiting().filter(({ isRefused }) => retriesRefused || !isRefused);
+
+  /** Gives the writes that the server failed on. They stay pending, and hold up nothing else. */
   async function push() {
-    const waiting = exchange.waiting().filter(({ isRefused }) => retriesRefused || !isRefused);
+    const waiting = toSend().filter(({ write }) => !answered.has(write));
     retriesRefused = false;
-    for (const { kind, key, write } of waiting) {
-      if (answered.has(write)) continue;
+    const skipped: { write: QueuedWrite; place: number; error: ApiError }[] = [];
+    for (const [place, { kind, key, write }] of waiting.entries()) {
       try {
         await send(calls.write(kind, key, write));
         answered.add(write);
       } catch (error) {
-        if (!hasCode(error, 'invalid', 'too_large', 'not_found', 'premium_required')) throw error;
-        await exchange.markRefused({ kind, key }, write, error.message);
+        // Two failures in a row point to the server, and not to one record.
+        if (hasCode(error, 'unavailable') && skipped.at(-1)?.place !== place - 1) {
+          skipped.push({ write, place, error });
+        } else if (hasCode(error, 'invalid', 'too_large', 'not_found', 'premium_required')) {
+          await exchange.markRefused({ kind, key }, write, error.message);
+        } else throw error;
       }
     }
+    return skipped;
   }
 
   async function catchUp() {
@@ -80,10 +88,12 @@ export function createSync(store: RecordStore, { send, serverLeadMs }: Connectio
 
   async function round() {
     // Without a cursor, the pull after a write could not tell that the server was restored in between.
-    if (exchange.bookmark().cursor !== null) await push();
+    const skipped = exchange.bookmark().cursor === null ? [] : await push();
     await catchUp();
-    if (exchange.waiting().some(({ isRefused }) => retriesRefused || !isRefused)) isWanted = true;
+    const leftForLater = new Set(skipped.map(({ write }) => write));
+    if (toSend().some(({ write }) => !leftForLater.has(write))) isWanted = true;
     else await exchange.keepTotals();
+    if (skipped[0]) throw skipped[0].error;
   }
 
   async function runWhileWanted() {
