@@ -1,6 +1,7 @@
 import { expect, it, vi } from 'vitest';
 
 import { offlinePhone } from '@/test/phone/offlinePhone';
+import { createTestPhone } from '@/test/phone/testPhone';
 import { createFakeReminders } from '@/test/reminders.fake';
 
 import { createDailyReminder } from './dailyReminder';
@@ -23,6 +24,16 @@ it('leaves the reminder alone while the keychain is locked', async () => {
   const { system, reminder } = follow(phone, { permission: 'granted', scheduled });
   await reminder.refresh();
   expect(system.getState().scheduled).toEqual(scheduled);
+});
+
+it('cancels a reminder that was left behind, when the app launches signed out', async () => {
+  const phone = createTestPhone();
+  const { system, reminder } = follow(phone, { permission: 'granted', scheduled });
+  reminder.watch();
+  await reminder.refresh();
+  expect(system.getState().scheduled).toEqual(scheduled);
+  await phone.session.start();
+  await expect.poll(() => system.getState().scheduled).toBeFalsy();
 });
 
 it('says when the phone would not schedule it, and tries again', async () => {
