@@ -4,7 +4,10 @@ import type { DiaryEntry, DiaryField } from './records/diary';
 
 export type Ratings = Pick<DiaryEntry, 'emotions' | 'urges' | 'own'>;
 
-export const measureGroups = ['emotion', 'urge', 'other'] as const;
+const measureGroups = ['emotion', 'urge', 'other'] as const;
+
+/** The week's grid shades ratings from this one up, on screen and on paper. */
+export const strongFrom = 3;
 
 export interface Measure {
   /** One of the nine keys, or the id of the person's own field. */
@@ -79,9 +82,6 @@ export function diaryMeasures(fields: readonly DiaryField[], entries: readonly R
   const all = [...standardMeasures, ...own];
   return measureGroups.flatMap((group) => all.filter((measure) => measure.group === group));
 }
-
-export const actsIn = (entry: Ratings, measures: readonly Measure[]) =>
-  measures.filter((measure) => measure.actedIn(entry));
 
 /** As it stands in a cell: "3", "Yes" or "7.5", and empty when not rated. */
 export function valueText(measure: Measure, entry: Ratings): string {

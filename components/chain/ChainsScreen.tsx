@@ -22,7 +22,7 @@ import { formatDay, formatMoment } from '@/services/wording';
 
 import { ChainLinks } from './ChainLinks';
 
-const lookBackOn = (day: Day) => router.push(`/chain/${day}`);
+const openChain = (day: Day) => router.push(`/chain/${day}`);
 
 export function ChainsScreen() {
   const store = useRecordStore();
@@ -40,7 +40,7 @@ export function ChainsScreen() {
           warning="Its answers will go."
           onDelete={() => keep(day, null)}
         >
-          <Button label="Continue" look="soft" onPress={() => lookBackOn(day)} />
+          <Button label="Continue" look="soft" onPress={() => openChain(day)} />
         </KeptCard>
       ))}
       {isEmpty && (
@@ -73,7 +73,7 @@ function NewChain() {
   const days = eachDay(lastDays(14, useToday())).reverse();
   function choose(day: Day) {
     setChoosing(false);
-    lookBackOn(day);
+    openChain(day);
   }
   return (
     <>

@@ -17,7 +17,7 @@ const files = [
 interface Props {
   days: number;
   entries: number;
-  lookBacks: number;
+  chainAnalyses: number;
 }
 
 export function Contents(counts: Props) {
@@ -55,12 +55,12 @@ function Entries({ days, entries }: Props) {
   );
 }
 
-function NoEntries({ lookBacks }: Props) {
+function NoEntries({ chainAnalyses }: Props) {
   const title = 'No entries in these days';
   useAnnouncement(title);
   const otherwise =
-    lookBacks > 0
-      ? `tick the box below to share ${counted(lookBacks, 'chain analysis', 'chain analyses')}`
+    chainAnalyses > 0
+      ? `tick the box below to share ${counted(chainAnalyses, 'chain analysis', 'chain analyses')}`
       : 'fill in a diary card first';
   return (
     <EmptyState

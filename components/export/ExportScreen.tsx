@@ -28,9 +28,9 @@ function Export() {
   const [chosen, setChosen] = useState<DayRange>();
   // Never remembered: sharing one's own words is decided afresh each time.
   const [withNotes, setWithNotes] = useState(false);
-  const [withLookBacks, setWithLookBacks] = useState(false);
+  const [withChainAnalyses, setWithChainAnalyses] = useState(false);
   const range = chosen ?? lastDays(usualDays, today);
-  const exporting = useExport({ range, withNotes, withLookBacks });
+  const exporting = useExport({ range, withNotes, withChainAnalyses });
 
   return (
     <Screen
@@ -54,8 +54,8 @@ function Export() {
           role="checkbox"
           label="Include chain analyses"
           hint="In the PDF only."
-          on={withLookBacks}
-          onChange={setWithLookBacks}
+          on={withChainAnalyses}
+          onChange={setWithChainAnalyses}
         />
       </Card>
     </Screen>

@@ -26,7 +26,7 @@ export function useExport(choices: ExportChoices) {
   const profile = useProfile();
   const fields = useOwnFields();
   const entries = useRecords('diary', choices.range).map(({ data }) => data);
-  const lookBacks = useRecords('chain-analyses', choices.range).map(({ data }) => data);
+  const chainAnalyses = useRecords('chain-analyses', choices.range).map(({ data }) => data);
   const isLoaded = useHistoryLoaded();
   const isWhole = useSyncStatus().firstDownload === null && isLoaded;
   const [latest, setLatest] = useState<Format>();
@@ -36,16 +36,16 @@ export function useExport(choices: ExportChoices) {
     // Making the file holds the thread, so the busy state has to be on screen first.
     await afterNextPaint();
     await documents.share(
-      makers[format](diaryExport({ entries, lookBacks, fields, profile }, choices, today)),
+      makers[format](diaryExport({ entries, chainAnalyses, fields, profile }, choices, today)),
     );
   });
 
   const hasEntries = entries.length > 0;
-  const hasLookBacks = choices.withLookBacks && lookBacks.length > 0;
+  const hasChainAnalyses = choices.withChainAnalyses && chainAnalyses.length > 0;
   return {
     isWhole,
-    counts: { entries: entries.length, lookBacks: lookBacks.length },
-    canShare: { CSV: isWhole && hasEntries, PDF: isWhole && (hasEntries || hasLookBacks) },
+    counts: { entries: entries.length, chainAnalyses: chainAnalyses.length },
+    canShare: { CSV: isWhole && hasEntries, PDF: isWhole && (hasEntries || hasChainAnalyses) },
     making: sharing.busy ? latest : undefined,
     problem: sharing.problem && failure,
     share: sharing.run,

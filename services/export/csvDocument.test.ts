@@ -14,8 +14,8 @@ const today = '2024-05-15';
 const csvOf = (entries, { fields = [], withNotes = true } = {}) =>
   csvDocument(
     diaryExport(
-      { entries, fields, lookBacks: [], profile: {} },
-      { range: lastDays(365, today), withNotes, withLookBacks: true },
+      { entries, fields, chainAnalyses: [], profile: {} },
+      { range: lastDays(365, today), withNotes, withChainAnalyses: true },
       today,
     ),
   ).content;
@@ -116,7 +116,7 @@ test('fields that share a name with another column get columns of their own', ()
   ]);
 });
 
-test('a retired field has a column only where it was answered, and a newer app’s skill is kept', () => {
+test("a retired field has a column only where it was answered, and a newer app's skill is kept", () => {
   const fields = [fieldFor('a', 'Pain', { retired: true }), fieldFor('b', 'Guilt', { retired: true })];
   const [row] = rowsOf(
     csvOf([entryFor(today, '', { own: { a: { value: 0 } }, skillIds: ['stop', 'brand-new'] })], { fields }),

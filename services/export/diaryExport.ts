@@ -9,13 +9,13 @@ import type { Profile } from '@middlewater/core/records/profile';
 export interface ExportChoices {
   range: DayRange;
   withNotes: boolean;
-  withLookBacks: boolean;
+  withChainAnalyses: boolean;
 }
 
 /** Of the chosen range, oldest first. */
 interface Records {
   entries: readonly DiaryEntry[];
-  lookBacks: readonly ChainAnalysis[];
+  chainAnalyses: readonly ChainAnalysis[];
 }
 
 interface Diary extends Records {
@@ -34,7 +34,7 @@ export interface DiaryExport extends ExportChoices, Records {
 export const diaryExport = (diary: Diary, choices: ExportChoices, today: Day): DiaryExport => ({
   ...choices,
   entries: choices.withNotes ? diary.entries : diary.entries.map((entry) => ({ ...entry, note: '' })),
-  lookBacks: choices.withLookBacks ? diary.lookBacks : [],
+  chainAnalyses: choices.withChainAnalyses ? diary.chainAnalyses : [],
   measures: diaryMeasures(diary.fields, diary.entries),
   person: diary.profile.displayName ?? '',
   firstWeekday: diary.profile.therapyWeekday ?? monday,

@@ -14,13 +14,18 @@ const thursday = 4;
 const pdfOf = (range, diary) =>
   pdfDocument(
     diaryExport(
-      { fields: [], lookBacks: [], profile: { displayName: 'Robin', therapyWeekday: thursday }, ...diary },
-      { range, withNotes: true, withLookBacks: true },
+      {
+        fields: [],
+        chainAnalyses: [],
+        profile: { displayName: 'Robin', therapyWeekday: thursday },
+        ...diary,
+      },
+      { range, withNotes: true, withChainAnalyses: true },
       today,
     ),
   ).content;
 
-test('the PDF’s figures agree with a worked example, and empty weeks take one line', async ({ page }) => {
+test("the PDF's figures agree with a worked example, and empty weeks take one line", async ({ page }) => {
   // Sadness is 4, 0 and 1, and once not rated: 5 / 3 = 1.7. Counting the gap as 0 would give 1.3.
   // Self-harm is 1, 4 and 0, and once acted on with no rating: peak 4, average 1.7, two acts.
   const card = (date, emotions, selfHarm, more) =>
@@ -97,7 +102,7 @@ test('Scenario 22: markup and 2,000 characters with no space print as text, wrap
       entryFor(today, arabic, { own: { mine: { acted: true } } }),
     ],
     fields: [fieldFor('mine', markup, { group: 'urge', unit: markup })],
-    lookBacks: [{ date: today, answers: [{ prompt: markup, text: markup }] }],
+    chainAnalyses: [{ date: today, answers: [{ prompt: markup, text: markup }] }],
     profile: { displayName: markup, therapyWeekday: thursday },
   });
   expect(await countPages(page, content, 'Letter', 'long-notes')).toBeGreaterThan(3);

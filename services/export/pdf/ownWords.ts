@@ -32,7 +32,7 @@ const passages = (title: 'Notes' | 'Chain analysis', when: string, rows: string[
     </tbody>
   </table>`;
 
-const lookBack = ({ date, answers }: ChainAnalysis) =>
+const chainAnalysis = ({ date, answers }: ChainAnalysis) =>
   passages(
     'Chain analysis',
     `${formatDay(date, 'weekday')} ${formatDay(date, 'dated')}`,
@@ -45,6 +45,6 @@ export function ownWords(week: Period) {
     .map(({ date, note }) => passage(dayInWeek(date), note));
   return (
     (notes.length > 0 ? passages('Notes', spanWords(week), notes) : '') +
-    week.lookBacks.map(lookBack).join('')
+    week.chainAnalyses.map(chainAnalysis).join('')
   );
 }

@@ -4,12 +4,12 @@ import { covers } from '@middlewater/core/exportRange';
 
 import type { DiaryExport } from '../diaryExport';
 
-export type Period = DayRange & Pick<DiaryExport, 'entries' | 'lookBacks'>;
+export type Period = DayRange & Pick<DiaryExport, 'entries' | 'chainAnalyses'>;
 
-const periodOf = ({ entries, lookBacks }: DiaryExport, range: DayRange): Period => ({
+const periodOf = ({ entries, chainAnalyses }: DiaryExport, range: DayRange): Period => ({
   ...range,
   entries: entries.filter(({ date }) => covers(range, date)),
-  lookBacks: lookBacks.filter(({ date }) => covers(range, date)),
+  chainAnalyses: chainAnalyses.filter(({ date }) => covers(range, date)),
 });
 
 export const daysIn = (diary: DiaryExport) =>

@@ -32,7 +32,7 @@ function mostUsedSkills({ entries }: DiaryExport) {
   </section>`;
 }
 
-function about({ withNotes, withLookBacks, madeOn }: DiaryExport) {
+function about({ withNotes, withChainAnalyses, madeOn }: DiaryExport) {
   const fate = (isIncluded: boolean) => (isIncluded ? 'are included' : 'were left out');
   return html`<footer>
     <h3 class="ruled">Reading the weekly pages</h3>
@@ -41,7 +41,7 @@ function about({ withNotes, withLookBacks, madeOn }: DiaryExport) {
       <b>Everything here is self-reported.</b> It is not an assessment, and nobody monitors the entries.
       Scales run from 0 (none) to 5 (extreme). Averages leave out days that were not rated. For a yes/no
       question, “5 of 7” means yes on five of the seven days answered. Notes ${fate(withNotes)}. Chain
-      analyses ${fate(withLookBacks)}. Made with Middlewater, a self-help app, on
+      analyses ${fate(withChainAnalyses)}. Made with Middlewater, a self-help app, on
       ${formatDay(madeOn, 'full')}.
     </p>
   </footer>`;

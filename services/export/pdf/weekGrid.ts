@@ -1,6 +1,6 @@
 // A week's grid of days: urges, emotions, whatever else is tracked, then skills.
 import { eachDay, weekAround, type Day } from '@middlewater/core/days';
-import { valueText, type Measure } from '@middlewater/core/diaryMeasures';
+import { strongFrom, valueText, type Measure } from '@middlewater/core/diaryMeasures';
 import { covers } from '@middlewater/core/exportRange';
 import type { DiaryEntry } from '@middlewater/core/records/diary';
 import { html } from 'ghtml';
@@ -17,7 +17,6 @@ interface Column {
   isOutside: boolean;
 }
 
-const strongFrom = 3;
 export const mostSkillRows = 6;
 const used = '●';
 const slash = '<svg class="slash" viewBox="0 0 10 10" aria-hidden="true"><path d="M0 10L10 0" /></svg>';

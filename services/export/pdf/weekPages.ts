@@ -14,7 +14,7 @@ import { skillsUsed } from '../skillsUsed';
 
 const roomyRows = 23;
 
-const holdsSomething = ({ entries, lookBacks }: Period) => entries.length + lookBacks.length > 0;
+const holdsSomething = ({ entries, chainAnalyses }: Period) => entries.length + chainAnalyses.length > 0;
 
 function weekPage(diary: DiaryExport, week: Period) {
   const { person, measures } = diary;
