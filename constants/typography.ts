@@ -1,5 +1,5 @@
 // Two weights of one typeface. A weight is a family of its own, so `fontWeight` is never set.
-export const fonts = { regular: 'Nunito_500Medium', bold: 'Nunito_700Bold' } as const;
+const fonts = { regular: 'Nunito_500Medium', bold: 'Nunito_700Bold' } as const;
 
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 44, lineHeight: 54 },

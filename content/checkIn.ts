@@ -1,7 +1,7 @@
 // What Crisis says first. It is kept short, so that both call buttons fit under it on the smallest phone.
 import type { CrisisCause } from '@middlewater/core/crisis';
 
-export interface Prompt {
+interface Prompt {
   title: string;
   subtitle: string;
 }
@@ -12,7 +12,7 @@ export const openingPrompt: Prompt = {
 };
 
 export const earlierDayTitle = 'How are things now?';
-export const medicalTitle = 'Do you need medical help now?';
+const medicalTitle = 'Do you need medical help now?';
 
 interface CausePrompt extends Prompt {
   /** Takes the subtitle's place when the entry is for an earlier day. */

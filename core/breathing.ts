@@ -9,7 +9,7 @@ export interface BreathPace {
 
 export type BreathPhase = keyof BreathPace;
 
-export interface BreathMoment {
+interface BreathMoment {
   phase: BreathPhase;
   /** The length of the whole phase. */
   seconds: number;

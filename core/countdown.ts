@@ -1,5 +1,5 @@
 // A countdown that goes by the clock, so that late or missed ticks can't slow it. Instants are in milliseconds.
-export interface Countdown {
+interface Countdown {
   /** What had passed before the present run. */
   bankedMs: number;
   runningSince: number | null;

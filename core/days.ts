@@ -52,3 +52,6 @@ export function wallTime(instant: Date, timeZone: string): { day: Day; hour: num
   // Some engines call midnight 24.
   return { day: `${year}-${month}-${date}`, hour: Number(hour) % 24 };
 }
+
+export const wallTimeOn = (clock: { now(): Date; timeZone(): string }) =>
+  wallTime(clock.now(), clock.timeZone());

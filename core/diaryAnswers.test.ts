@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { crisisCause } from './crisis';
 import { blankCard, isBlank, isFelt, startingCard, withAnswer, withNoUrges } from './diaryAnswers';
 import { diaryMeasures } from './diaryMeasures';
-import { deservesLookBack, isCalmMoment } from './lookBackOffer';
+import { deservesChainAnalysis, isCalmMoment } from './lookBackOffer';
 import { problemWithName } from './ownFields';
 import { diaryEntry } from './records/diary';
 
@@ -87,7 +87,7 @@ test('own fields follow their group, and a retired one is listed only where it w
   expect(diaryMeasures(retired, [{ ...blankCard, own: { pain: { value: 0 } } }])).toHaveLength(10);
 });
 
-test('a name must be there, and be no other field’s', () => {
+test("a name must be there, and be no other field's", () => {
   expect(problemWithName({ id: 'new', label: ' \u200b' }, fields)).toBe('Give it a name.');
   expect(problemWithName({ id: 'new', label: 'self  HARM ' }, fields)).toMatch(/already/);
   expect(problemWithName({ id: 'pain', label: 'Pain' }, fields)).toBeUndefined();
@@ -95,9 +95,9 @@ test('a name must be there, and be no other field’s', () => {
 
 test('a chain analysis waits for a later day, for the morning, and for eight hours after a check-in', () => {
   const acted = entryFor('2024-05-15', '', { own: { binge: { acted: true } } });
-  expect(deservesLookBack(acted, '2024-05-15')).toBe(false);
-  expect(deservesLookBack(acted, '2024-05-16')).toBe(true);
-  expect(deservesLookBack(entryFor('2024-05-15'), '2024-05-16')).toBe(false);
+  expect(deservesChainAnalysis(acted, '2024-05-15')).toBe(false);
+  expect(deservesChainAnalysis(acted, '2024-05-16')).toBe(true);
+  expect(deservesChainAnalysis(entryFor('2024-05-15'), '2024-05-16')).toBe(false);
   const checkIns = [{ triggeredAt: '2024-05-15T23:50:00Z' }];
   expect(isCalmMoment(new Date('2024-05-16T00:10:00Z'), 0, [])).toBe(false);
   expect(isCalmMoment(new Date('2024-05-16T07:49:00Z'), 7, checkIns)).toBe(false);

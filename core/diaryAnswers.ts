@@ -7,14 +7,14 @@ import type { DiaryEntry } from './records/diary';
 export type CardAnswers = Ratings & Pick<DiaryEntry, 'skillIds' | 'note'>;
 
 /** A key that is absent leaves that part alone. An undefined value takes the rating back. */
-export interface MeasureAnswer {
+interface MeasureAnswer {
   value?: number;
   acted?: boolean;
 }
 
 export const blankCard: CardAnswers = { emotions: {}, urges: {}, skillIds: [], note: '' };
 
-export const answersOf = ({ emotions, urges, own, skillIds, note }: CardAnswers): CardAnswers => ({
+const answersOf = ({ emotions, urges, own, skillIds, note }: CardAnswers): CardAnswers => ({
   emotions,
   urges,
   ...(own && { own }),

@@ -2,7 +2,7 @@
 import { highestRating } from './diaryCard';
 import type { Summary } from './summary';
 
-export interface HelpfulSkill {
+interface HelpfulSkill {
   skillId: string;
   /** The mean rating, from 0 to 5. */
   average: number;

@@ -8,10 +8,10 @@ const settlingMs = 8 * 3_600_000;
 /** Until this hour the evening before has not really ended. */
 export const nightEndsAt = 4;
 
-export const hasAct = ({ urges, own }: Pick<DiaryEntry, 'urges' | 'own'>) =>
+const hasAct = ({ urges, own }: Pick<DiaryEntry, 'urges' | 'own'>) =>
   Object.values({ ...urges, ...own }).some((answer) => answer.acted);
 
-export const deservesLookBack = (entry: DiaryEntry, today: Day) => entry.date < today && hasAct(entry);
+export const deservesChainAnalysis = (entry: DiaryEntry, today: Day) => entry.date < today && hasAct(entry);
 
 export const isCalmMoment = (
   now: Date,

@@ -8,7 +8,7 @@ interface Counted {
 }
 
 /** Neither is set when nothing was typed. */
-export interface Amount {
+interface Amount {
   value?: number;
   problem?: string;
 }

@@ -8,7 +8,7 @@ import { useSessionState } from './useSessionState';
 import { useWatched } from './useWatched';
 
 /** Signing out would lose `pending + refused` records. */
-export interface SyncStatus extends SyncProgress {
+interface SyncStatus extends SyncProgress {
   pending: number;
   refused: number;
 }

@@ -1,6 +1,6 @@
 // Offers to look back at each of these days on which something was acted on, once things have had time to settle.
-import { shiftDay, wallTime, type DayRange } from '@middlewater/core/days';
-import { deservesLookBack, isCalmMoment } from '@middlewater/core/lookBackOffer';
+import { shiftDay, wallTimeOn, type DayRange } from '@middlewater/core/days';
+import { deservesChainAnalysis, isCalmMoment } from '@middlewater/core/lookBackOffer';
 import { router } from 'expo-router';
 
 import { useClockReading } from '@/components/data/useClockReading';
@@ -13,15 +13,13 @@ import { formatDay } from '@/services/wording';
 export function LookBackOffers(range: DayRange) {
   const today = useToday();
   const days = useRecords('diary', range).flatMap(({ key, data }) =>
-    deservesLookBack(data, today) ? key : [],
+    deservesChainAnalysis(data, today) ? key : [],
   );
   const done = useRecords('chain-analyses', range).map(({ data }) => data.date);
   const checkIns = useRecords('crisis-events', { from: shiftDay(today, -1), to: shiftDay(today, 1) }).map(
     ({ data }) => data,
   );
-  const isCalm = useClockReading((clock) =>
-    isCalmMoment(clock.now(), wallTime(clock.now(), clock.timeZone()).hour, checkIns),
-  );
+  const isCalm = useClockReading((clock) => isCalmMoment(clock.now(), wallTimeOn(clock).hour, checkIns));
   if (!isCalm || days.length === 0) return null;
   return (
     <RowGroup>

@@ -19,7 +19,7 @@ import { StepBody } from './StepBody';
 import { useCountdown } from './useCountdown';
 import type { DraftProps } from './useDraft';
 
-export interface Page {
+interface Page {
   title: string;
   subtitle?: string;
   body: ReactNode;

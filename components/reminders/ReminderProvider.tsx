@@ -1,6 +1,6 @@
 // Runs the daily reminder, and opens today's card when it is tapped. A locked app opens it behind the lock.
 import { hasPremium } from '@middlewater/core/access';
-import { wallTime } from '@middlewater/core/days';
+import { wallTimeOn } from '@middlewater/core/days';
 import { router, useNavigationContainerRef } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
@@ -27,7 +27,7 @@ export function ReminderProvider({ children }: { children: ReactNode }) {
     if (!store) return;
     const { reminders, clock } = services;
     return onNewTap(reminders, store.local, () => {
-      const { day } = wallTime(clock.now(), clock.timeZone());
+      const { day } = wallTimeOn(clock);
       const { account } = session.state.getState();
       const premium = !!account && hasPremium(account, clock.now());
       // A full diary leads to the Paywall, and that must never cover Crisis.

@@ -36,7 +36,7 @@ const record = <K extends Kind>(kind: K, data: DataOf<K>, key = ruleOf(kind).key
   key,
   data,
 });
-export type SampleRecord = ReturnType<typeof record<Kind>>;
+type SampleRecord = ReturnType<typeof record<Kind>>;
 
 export function sampleLife(life: Life): SampleRecord[] {
   const random = randomLcg(life.seed);

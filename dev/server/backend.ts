@@ -23,8 +23,6 @@ export interface BackendOptions extends MailCatcherOptions, Partial<Omit<ServerO
   host?: string;
 }
 
-export type Backend = Awaited<ReturnType<typeof startBackend>>;
-
 const browserAccess = {
   methods: ['GET', 'POST', 'PUT', 'DELETE'],
   exposedHeaders: ['Date', 'Retry-After', 'ETag', 'Content-Range'],

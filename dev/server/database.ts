@@ -29,7 +29,7 @@ export async function createDatabase(name: string): Promise<string> {
   return Object.assign(new URL(serverUrl()), { pathname: name }).href;
 }
 
-export async function dropDatabase(name: string) {
+async function dropDatabase(name: string) {
   await administer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
 }
 

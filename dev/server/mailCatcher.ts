@@ -13,8 +13,6 @@ export interface MailCatcherOptions {
   printCodes?: boolean;
 }
 
-export type MailCatcher = Awaited<ReturnType<typeof startMailCatcher>>;
-
 export async function startMailCatcher({ inboxPort = 0, printCodes = false }: MailCatcherOptions = {}) {
   const caught: CaughtMail[] = [];
   let down = false;

@@ -3,7 +3,7 @@ import type { ErrorCode } from '@middlewater/core/account';
 
 import { ExplainedError } from '@/services/problems';
 
-export type ApiErrorCode = ErrorCode | 'offline';
+type ApiErrorCode = ErrorCode | 'offline';
 
 export class ApiError extends ExplainedError {
   override name = 'ApiError';

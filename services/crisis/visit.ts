@@ -1,5 +1,5 @@
 // One CrisisEvent for a visit. It is made at the first choice, and written again at each one.
-import { wallTime } from '@middlewater/core/days';
+import { wallTimeOn } from '@middlewater/core/days';
 import type { CrisisEvent } from '@middlewater/core/records/activity';
 
 import type { RecordStore } from '@/services/records/store';
@@ -20,7 +20,7 @@ export function createVisit(
     event ??= {
       id: crypto.uuid(),
       diaryEntryId: checkIn?.entryId ?? null,
-      date: wallTime(clock.now(), clock.timeZone()).day,
+      date: wallTimeOn(clock).day,
       triggeredAt: clock.now().toISOString(),
       trigger: checkIn ? 'diary' : 'manual',
       choice,

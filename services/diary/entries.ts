@@ -1,7 +1,7 @@
 // Saving, restoring and deleting entries. A save tells what the crisis rule found whether or not it succeeds.
 import { mayOpen, type Feature } from '@middlewater/core/access';
 import type { CrisisCause } from '@middlewater/core/crisis';
-import { wallTime, type Day } from '@middlewater/core/days';
+import { wallTimeOn, type Day } from '@middlewater/core/days';
 import { isBlank, sameAnswers, type CardAnswers } from '@middlewater/core/diaryAnswers';
 import { diaryMeasures } from '@middlewater/core/diaryMeasures';
 import { countCharacters, limits } from '@middlewater/core/limits';
@@ -53,7 +53,7 @@ async function withCrisisRule(
   write: (entry: DiaryEntry) => Promise<void>,
 ): Promise<SaveOutcome> {
   const savedId = () => store.get('diary', card.date)?.data.id;
-  const cause = await findCause(store, card, card.date, wallTime(clock.now(), clock.timeZone()).day);
+  const cause = await findCause(store, card, card.date, wallTimeOn(clock).day);
   const entry = { ...card, id: savedId() ?? card.id, crisisFlag: cause !== null };
   const failure = await write(entry).catch((error: unknown) => error);
   return { cause, entryId: savedId() ?? null, failure };

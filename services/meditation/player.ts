@@ -1,5 +1,5 @@
 // Takes one session from Play to its log: fetches what is missing, starts the sitting, and changes its soundscape.
-import { wallTime } from '@middlewater/core/days';
+import { wallTimeOn } from '@middlewater/core/days';
 import type { MediaId, SoundscapeId } from '@middlewater/core/media';
 import { buildTimeline } from '@middlewater/core/meditationTimeline';
 import { createStore } from 'zustand/vanilla';
@@ -90,7 +90,7 @@ export function createPlayer(
     });
     state.setState({ sitting, soundscape, hasVoice: tracks.voice !== null });
     if (!store) return;
-    const date = wallTime(clock.now(), clock.timeZone()).day;
+    const date = wallTimeOn(clock).day;
     const log = { id: crypto.uuid(), sessionId: session.id, plannedMinutes: choices.minutes, date };
     keepLog(store, sitting, () => ({ ...log, soundscapeId: state.getState().soundscape }));
   }
@@ -132,5 +132,3 @@ export function createPlayer(
     },
   };
 }
-
-export type Player = ReturnType<typeof createPlayer>;

@@ -11,7 +11,7 @@ import { createNarrator } from './narrator';
 /** Each from 0 to 1. */
 export type Volumes = Record<'voice' | 'loop' | 'bell', number>;
 
-export interface SittingState {
+interface SittingState {
   /** 'refused' is a pause that the phone insists on. */
   phase: 'playing' | 'paused' | 'refused' | 'over';
   /** Seconds really played. */

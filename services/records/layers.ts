@@ -1,5 +1,5 @@
 // Opens the store's layers with only the recent months, loads the rest later, and tells screens of changes.
-import { monthOf, shiftDay, wallTime } from '@middlewater/core/days';
+import { monthOf, shiftDay, wallTimeOn } from '@middlewater/core/days';
 import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from '@/types/services';
@@ -13,7 +13,7 @@ import type { Address } from './types';
 import { readOptional, type Vault } from './vault';
 import { createView } from './view';
 
-export interface StoreState {
+interface StoreState {
   /** Whether everything stored on this phone is in memory. */
   history: 'partial' | 'whole' | 'unreadable';
   pending: number;
@@ -26,8 +26,7 @@ const pagesPerSlice = 8;
 const letScreensDraw = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 export async function openLayers(vault: Vault, names: readonly string[], clock: Clock) {
-  const previousMonth = () =>
-    monthOf(shiftDay(`${monthOf(wallTime(clock.now(), clock.timeZone()).day)}-01`, -1));
+  const previousMonth = () => monthOf(shiftDay(`${monthOf(wallTimeOn(clock).day)}-01`, -1));
 
   const [outbox, older] = await Promise.all([
     openOutbox(vault, names),

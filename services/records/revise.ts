@@ -16,7 +16,7 @@ export interface Base {
   unread?: boolean;
 }
 
-export interface Layered {
+interface Layered {
   queued: OutboxEntry | undefined;
   stored: ReplicaRecord | undefined;
 }

@@ -6,7 +6,7 @@ import type { Session } from '@/services/session/session';
 import type { ReminderPermission } from '@/types/reminders';
 import type { Services } from '@/types/services';
 
-export interface ReminderState {
+interface ReminderState {
   /** Unknown until the phone has answered. */
   permission?: ReminderPermission;
   /** The phone would not take the change. It is tried again at the next foreground. */

@@ -4,10 +4,8 @@ import { practiceOn } from '@/test/phone/records';
 import { removeDialer, watchDialer } from './support/dialer';
 import { answer, before, hasEntry, start, today } from './support/diary';
 import { expect, test } from './support/fixtures';
-import { see, shown, tap } from './support/gestures';
+import { button, see, shown, tap } from './support/gestures';
 import { inspect } from './support/inspect';
-
-const button = (phone, name) => phone.getByRole('button', { name, exact: true });
 
 async function expectCallsInView(page) {
   await page.setViewportSize({ width: 320, height: 568 });

@@ -2,13 +2,12 @@ import Papa from 'papaparse';
 
 import { answer, before, hasEntry, saveCard, start, today } from './support/diary';
 import { expect, test } from './support/fixtures';
-import { openTab, rate, see, shown, tap, type } from './support/gestures';
+import { button, openTab, rate, see, shown, tap, type } from './support/gestures';
 import { inspect } from './support/inspect';
 import { signIn } from './support/person';
 import { cellsOf, countPages, share } from './support/printing';
 
 const rowsOf = ({ content }) => Papa.parse(content, { header: true }).data;
-const button = (phone, name) => phone.getByRole('button', { name, exact: true });
 
 async function openExport(phone) {
   await tap(phone, 'Settings');
@@ -78,7 +77,7 @@ test('a link to Export takes a free user to the Paywall', async ({ page, newPers
   await expect(button(page, 'Share CSV')).toHaveCount(0);
 });
 
-test('a range is any past days up to 365, and a file that can’t be made says so', async ({
+test("a range is any past days up to 365, and a file that can't be made says so", async ({
   page,
   newPerson,
 }) => {

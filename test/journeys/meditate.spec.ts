@@ -7,13 +7,12 @@ import { modules } from '@/content/modules';
 import { skillsIn } from '@/content/skills';
 
 import { expect, test } from './support/fixtures';
-import { openTab, see, shown, tap } from './support/gestures';
+import { locks, openTab, see, shown, tap } from './support/gestures';
 import { inspect } from './support/inspect';
 import { bundleLoaded, listenTo, serveTinyAudio } from './support/sound';
 import { leaveAndReturn, turnOnLock, unlock } from './support/system';
 
 const timer = (phone) => phone.getByRole('timer');
-const locks = (phone) => phone.getByRole('img', { name: 'Locked' });
 const cached = (phone) => phone.evaluate(async () => (await (await caches.open('media')).keys()).length);
 
 async function openSession(phone, title) {

@@ -5,7 +5,7 @@ import { inspect } from './support/inspect';
 
 const expectGridRow = (page, name) => expect(page.getByRole('img', { name, exact: true })).toBeVisible();
 
-test('own fields are filled in, stand in the week’s grid, and keep their history when renamed or retired', async ({
+test("own fields are filled in, stand in the week's grid, and keep their history when renamed or retired", async ({
   page,
   newPerson,
 }) => {

@@ -11,17 +11,12 @@ import { watchDialer } from './support/dialer';
 import { expect, test } from './support/fixtures';
 import { see, shown, tap, type } from './support/gestures';
 import { inspect } from './support/inspect';
+import { countPages } from './support/printing';
 import { leaveAndReturn, tapAndConfirm, turnOnLock, unlock } from './support/system';
 
 async function openPlan(phone) {
   await tap(phone, "I'm struggling");
   await tap(phone, /^My safety plan/);
-}
-
-async function countPages(printer, content, format, name) {
-  await printer.setContent(content);
-  const path = process.env.PICTURES && `${process.env.PICTURES}/${name}-${format}.pdf`;
-  return (await printer.pdf({ format, path })).toString('latin1').match(/\/Type\s*\/Page\b/g).length;
 }
 
 test('write a plan, then call a contact from Crisis offline', async ({ page, newPhone, newPerson }) => {

@@ -1,9 +1,8 @@
 import { expect, test } from './support/fixtures';
-import { daysAgo, openTab, see, shown, tap } from './support/gestures';
+import { daysAgo, locks, openTab, see, shown, tap } from './support/gestures';
 import { inspect } from './support/inspect';
 import { openSkill, practiceOf, title } from './support/practising';
 
-const locks = (page) => page.getByRole('img', { name: 'Locked' });
 const paywall = (page) => title(page, 'Middlewater Premium');
 
 test('Acceptance 2: a locked skill opens the Paywall, and introductory skills open freely', async ({

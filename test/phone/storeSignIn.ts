@@ -5,7 +5,7 @@ import { createKeychain } from '@/services/session/keychain';
 import { createStoredAccount } from '@/services/session/storedAccount';
 import type { DataServices } from '@/types/services';
 
-export const testUser: User = {
+const testUser: User = {
   id: '3f6c1d52-8a47-4b1e-9c0d-5e2f7a8b9c10',
   email: 'robin@example.com',
   createdAt: '2026-01-01T09:00:00.000Z',

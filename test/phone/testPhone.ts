@@ -133,5 +133,3 @@ export function createTestPhone(given: Partial<Pick<DataServices, 'apiUrl' | 'fe
   };
   return phone;
 }
-
-export type TestPhone = ReturnType<typeof createTestPhone>;

@@ -1,4 +1,6 @@
 // The person at one phone. They write texts that can be told apart, and tell the model what they saw and did.
+import { emptyPlan } from '@middlewater/core/safetyPlan';
+
 import type { Base } from '@/services/records/revise';
 import type { RecordStore } from '@/services/records/store';
 import { entryFor, practiceOn } from '@/test/phone/records';
@@ -7,14 +9,6 @@ import { succeeds, type Device } from './device';
 import type { Model } from './model';
 import { subjects, type Subject } from './steps';
 
-const emptyPlan = {
-  byMyself: [],
-  distractions: [],
-  people: [],
-  professionals: [],
-  surroundings: [],
-  reasons: [],
-};
 const dataFor = ({ kind, key }: Subject, text: string) =>
   kind === 'diary' ? entryFor(key, text) : { ...emptyPlan, warningSigns: [text] };
 const textOf = ({ data }): string => data.note ?? data.warningSigns[0];

@@ -1,6 +1,6 @@
 // A week's cards as one grid, in the order that a therapist reads: urges and acts, emotions, the rest, skills.
 import { eachDay, type DayRange } from '@middlewater/core/days';
-import { labelWithUnit, valueText, type Measure } from '@middlewater/core/diaryMeasures';
+import { labelWithUnit, strongFrom, valueText, type Measure } from '@middlewater/core/diaryMeasures';
 import type { DiaryEntry } from '@middlewater/core/records/diary';
 
 import { Text } from '@/components/ui/Text';
@@ -9,8 +9,6 @@ import { accentOf, groupTitles } from '../measureLook';
 import { skillLook } from '../skillLook';
 import { useMeasures } from '../useMeasures';
 import { GridCard, type Cell } from './GridCard';
-
-const strongFrom = 3;
 
 function cellOf(measure: Measure, entry: DiaryEntry | undefined): Cell | undefined {
   if (!entry) return undefined;

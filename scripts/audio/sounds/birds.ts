@@ -12,7 +12,7 @@ interface Note {
   quaver?: number;
 }
 
-export type Song = (chance: Chance) => Note[];
+type Song = (chance: Chance) => Note[];
 
 const several = (chance: Chance, fewest: number, most: number) =>
   Array.from({ length: Math.round(chance.between(fewest, most)) }, (_, index) => index);

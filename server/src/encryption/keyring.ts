@@ -8,7 +8,7 @@ export interface DataKeys {
   old?: Buffer;
 }
 
-export interface WrappedKey {
+interface WrappedKey {
   /** The fingerprint of the data key that wrapped it. */
   wrapped_by: Buffer;
   wrapped_key: Buffer;

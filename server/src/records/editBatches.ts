@@ -4,7 +4,7 @@ import DataLoader from 'dataloader';
 
 import type { Context } from '../context';
 
-export interface SealedEdit extends Omit<Write, 'data'> {
+interface SealedEdit extends Omit<Write, 'data'> {
   account: string;
   kind: string;
   key: string;

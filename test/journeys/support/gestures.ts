@@ -22,6 +22,11 @@ export async function rate(phone: Page, name: string | RegExp, level: number) {
   await expect(slider).toHaveAttribute('aria-valuetext', new RegExp(`^${level},`));
 }
 
+export const button = (phone: Page, name: string | RegExp) =>
+  phone.getByRole('button', { name, exact: true });
+
+export const locks = (phone: Page) => phone.getByRole('img', { name: 'Locked' });
+
 /** Screens underneath stay in the page, hidden, so only visible text counts. */
 export const shown = (phone: Page, text: string | RegExp) => phone.getByText(text).filter({ visible: true });
 
