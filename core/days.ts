@@ -23,6 +23,8 @@ export const weekdayOf = (day: Day) => new Date(day).getUTCDay();
 
 export const lastDays = (count: number, to: Day): DayRange => ({ from: shiftDay(to, 1 - count), to });
 
+export const covers = ({ from, to }: DayRange, day: Day) => day >= from && day <= to;
+
 export const countDays = ({ from, to }: DayRange) => dayNumber(to) - dayNumber(from) + 1;
 
 export const eachDay = (range: DayRange) =>

@@ -4,8 +4,6 @@ import { limits } from './limits';
 
 export type RangeEnd = keyof DayRange;
 
-export const covers = ({ from, to }: DayRange, day: Day) => day >= from && day <= to;
-
 function between(earliest: Day, day: Day, latest: Day) {
   if (day < earliest) return earliest;
   return day > latest ? latest : day;

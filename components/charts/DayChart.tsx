@@ -1,5 +1,5 @@
 // A chart of one series over a range of days. To read a day: tap, drag, step, use the arrow keys or swipe.
-import { dayNumber, type Day } from '@middlewater/core/days';
+import { covers, dayNumber, type Day } from '@middlewater/core/days';
 import { useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
@@ -19,10 +19,7 @@ export function DayChart({ series }: { series: Series }) {
   const last = readings.length - 1;
   const latest = readings.findLastIndex((reading, at) => reading !== undefined || acts?.[at]);
   const resting = latest < 0 ? last : latest;
-  const place =
-    chosen && chosen >= range.from && chosen <= range.to
-      ? dayNumber(chosen) - dayNumber(range.from)
-      : resting;
+  const place = chosen && covers(range, chosen) ? dayNumber(chosen) - dayNumber(range.from) : resting;
   const dateAt = (at: number) => formatDay(dayAt(series, at), isDrawnByWeek(series) ? 'dated' : 'medium');
   const wordsAt = (at: number) => `${dateAt(at)}: ${readingAt(series, at)}`;
   const read = (at: number) => setChosen(dayAt(series, at));

@@ -1,6 +1,6 @@
 // A calendar for one end of the range, with the range as it stands shaded.
-import { monthOf, type Day, type DayRange } from '@middlewater/core/days';
-import { covers, type RangeEnd } from '@middlewater/core/exportRange';
+import { covers, monthOf, type Day, type DayRange } from '@middlewater/core/days';
+import type { RangeEnd } from '@middlewater/core/exportRange';
 import { useState } from 'react';
 
 import type { DayLook } from '@/components/diary/CalendarDay';

@@ -1,5 +1,5 @@
 // What screens read, shelved by kind and month. A change re-sorts and re-adds only its own month.
-import { monthOf, type DayRange } from '@middlewater/core/days';
+import { covers, monthOf, type DayRange } from '@middlewater/core/days';
 import { ruleOf, type Kind } from '@middlewater/core/records/kinds';
 import { summarise, type Summary } from '@middlewater/core/summary';
 
@@ -41,9 +41,7 @@ function gather(kind: Kind, shelves: Section['shelves'], range?: DayRange) {
     .sort(([one], [other]) => (one < other ? -1 : 1))
     .map(([, shelf]) => (shelf.sorted ??= sortOldestFirst(kind, shelf.records.values())));
   const all = ([] as Held[]).concat(...months);
-  return range && dayOf
-    ? all.filter(({ data }) => dayOf(data) >= range.from && dayOf(data) <= range.to)
-    : all;
+  return range && dayOf ? all.filter(({ data }) => covers(range, dayOf(data))) : all;
 }
 
 export const haveSameItems = (one: readonly unknown[], other: readonly unknown[]) =>

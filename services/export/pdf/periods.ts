@@ -1,6 +1,5 @@
 // Cuts an export into weeks, or into single days.
-import { eachDay, weekAround, weekdayOf, type DayRange } from '@middlewater/core/days';
-import { covers } from '@middlewater/core/exportRange';
+import { covers, eachDay, weekAround, weekdayOf, type DayRange } from '@middlewater/core/days';
 
 import type { DiaryExport } from '../diaryExport';
 

@@ -1,7 +1,6 @@
 // A week's grid of days: urges, emotions, whatever else is tracked, then skills.
-import { eachDay, weekAround, type Day } from '@middlewater/core/days';
+import { covers, eachDay, weekAround, type Day } from '@middlewater/core/days';
 import { strongFrom, valueText, type Measure } from '@middlewater/core/diaryMeasures';
-import { covers } from '@middlewater/core/exportRange';
 import type { DiaryEntry } from '@middlewater/core/records/diary';
 import { html } from 'ghtml';
 
