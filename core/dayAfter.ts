@@ -1,6 +1,6 @@
 // When Home asks how things are: on the day after a hard one, until the question has been answered or closed.
+import { isCalmMoment } from './chainOffer';
 import type { Day } from './days';
-import { isCalmMoment } from './lookBackOffer';
 import type { CrisisEvent } from './records/activity';
 
 /** Opening Crisis by hand and leaving again may have been only a look around. */

@@ -2,10 +2,10 @@ import { entryFor, practiceOn } from '@/test/phone/records';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { deservesChainAnalysis, isCalmMoment } from './chainOffer';
 import { crisisCause } from './crisis';
 import { blankCard, isBlank, isFelt, startingCard, withAnswer, withNoUrges } from './diaryAnswers';
 import { diaryMeasures } from './diaryMeasures';
-import { deservesChainAnalysis, isCalmMoment } from './lookBackOffer';
 import { problemWithName } from './ownFields';
 import { diaryEntry } from './records/diary';
 

@@ -9,8 +9,8 @@ import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { formatDay } from '@/services/wording';
 
+import { ChainOffers } from '../ChainOffers';
 import { DeleteEntry } from '../DeleteEntry';
-import { LookBackOffers } from '../LookBackOffers';
 import { useMeasures } from '../useMeasures';
 import { CardPart } from './CardPart';
 import { DiscardDraft } from './DiscardDraft';
@@ -37,7 +37,7 @@ export function Editor({ date }: { date: Day }) {
       footer={<SaveButton date={date} />}
     >
       {date === today && <YesterdayOffer today={today} />}
-      {date < today && <LookBackOffers from={date} to={date} />}
+      {date < today && <ChainOffers from={date} to={date} />}
       <CardForm date={date} />
     </Screen>
   );

@@ -1,6 +1,6 @@
 // In the small hours, the day that someone means is often the one that has just ended.
+import { nightEndsAt } from '@middlewater/core/chainOffer';
 import { shiftDay, type Day } from '@middlewater/core/days';
-import { nightEndsAt } from '@middlewater/core/lookBackOffer';
 import { router } from 'expo-router';
 
 import { useRecord } from '@/components/data/useRecord';

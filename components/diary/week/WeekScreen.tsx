@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { formatDay } from '@/services/wording';
 
-import { LookBackOffers } from '../LookBackOffers';
+import { ChainOffers } from '../ChainOffers';
 import { PeriodStepper } from '../PeriodStepper';
 import { useLoadedSince } from '../useLoadedSince';
 import { TherapyDay } from './TherapyDay';
@@ -51,7 +51,7 @@ export function WeekScreen() {
       {isLoaded && entries.length > 0 && (
         <>
           <WeekGrid week={week} entries={entries} />
-          <LookBackOffers {...week} />
+          <ChainOffers {...week} />
         </>
       )}
       <TherapyDay weekday={firstWeekday} />

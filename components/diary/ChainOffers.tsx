@@ -1,6 +1,6 @@
 // Offers to look back at each of these days on which something was acted on, once things have had time to settle.
+import { deservesChainAnalysis, isCalmMoment } from '@middlewater/core/chainOffer';
 import { shiftDay, wallTimeOn, type DayRange } from '@middlewater/core/days';
-import { deservesChainAnalysis, isCalmMoment } from '@middlewater/core/lookBackOffer';
 import { router } from 'expo-router';
 
 import { useClockReading } from '@/components/data/useClockReading';
@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { formatDay } from '@/services/wording';
 
-export function LookBackOffers(range: DayRange) {
+export function ChainOffers(range: DayRange) {
   const today = useToday();
   const days = useRecords('diary', range).flatMap(({ key, data }) =>
     deservesChainAnalysis(data, today) ? key : [],
