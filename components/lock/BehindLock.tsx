@@ -25,7 +25,7 @@ export function BehindLock({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   shown: { flex: 1 },
   hidden: Platform.select({
-    // Under `display: 'none'` iOS recycles the native views, and their gesture recognisers go with them.
+    // Under `display: 'none'` iOS recycles the native views, and a page loses how far it was scrolled.
     ios: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
     // Elsewhere, a keyboard could still tab to what is only transparent.
     default: { display: 'none' },

@@ -6,7 +6,6 @@ import { useFonts } from 'expo-font';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SessionContext } from '@/components/data/SessionContext';
 import { ThemeContext } from '@/components/ui/theme';
@@ -35,7 +34,7 @@ export function Providers({ services, children }: { services: Services; children
       <SessionContext value={session}>
         <ThemeContext value={theme}>
           {/* Help in the system's typeface is better than none. */}
-          <GestureHandlerRootView>{(fontsLoaded || fontsFailed) && children}</GestureHandlerRootView>
+          {(fontsLoaded || fontsFailed) && children}
         </ThemeContext>
       </SessionContext>
     </ServicesContext>

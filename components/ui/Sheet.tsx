@@ -2,7 +2,6 @@
 import { useIsFocused } from 'expo-router';
 import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, size, space } from '@/constants/spacing';
@@ -39,36 +38,33 @@ function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, 'open'
       aria-label={title}
       onRequestClose={onClose}
     >
-      {/* On Android a modal is a window of its own, whose touches never reach the app's root. */}
-      <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-          <View style={styles.front}>
-            <TopBar />
-          </View>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-          />
-          <View
-            style={[
-              styles.front,
-              styles.panel,
-              { backgroundColor: colors.page, paddingBottom: insets.bottom + space.md },
-            ]}
-          >
-            <Inline spread style={styles.header}>
-              <Heading takesFocus>{title}</Heading>
-              <IconButton icon="close" label="Close" onPress={onClose} />
-            </Inline>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            {!!footer && <View style={styles.content}>{footer}</View>}
-          </View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <View style={styles.front}>
+          <TopBar />
+        </View>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        />
+        <View
+          style={[
+            styles.front,
+            styles.panel,
+            { backgroundColor: colors.page, paddingBottom: insets.bottom + space.md },
+          ]}
+        >
+          <Inline spread style={styles.header}>
+            <Heading takesFocus>{title}</Heading>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Inline>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {!!footer && <View style={styles.content}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

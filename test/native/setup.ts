@@ -1,5 +1,4 @@
 // The libraries' own test doubles for their native parts.
-import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('expo-audio', () => require('./expoAudio'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
