@@ -1,5 +1,5 @@
 // Carries a newer app's fields through an edit made in this one.
-import { isKind, ruleOf } from '@middlewater/core/records/kinds';
+import { isKind, schemaOf } from '@middlewater/core/records/kinds';
 import { z } from 'zod';
 
 import { historyKind } from './address';
@@ -42,6 +42,5 @@ export function knownFields(kind: string, key: string, data: unknown): z.ZodType
   if (kind === historyKind && isObject(data)) {
     return z.object({ data: knownFields(String(data.kind), String(data.key), data.data) });
   }
-  const { schema, schemaByKey } = ruleOf(kind);
-  return schemaByKey?.[key] ?? schema;
+  return schemaOf(kind, key);
 }

@@ -74,8 +74,8 @@ function kindSection(kind) {
   const loser = keepsLoser ? ', and the loser is kept as a Replaced version' : '';
   return [
     `### ${code(kind)}`,
-    `Key: ${describe(z.toJSONSchema(key))}. In a conflict the ${winner} one wins${loser}.`,
-    schemaByKey ? fields('Data, by key', z.object(schemaByKey)) : fields('Data', schema),
+    `Key: ${describe(z.toJSONSchema(key()))}. In a conflict the ${winner} one wins${loser}.`,
+    schemaByKey ? fields('Data, by key', z.object(schemaByKey())) : fields('Data', schema()),
   ];
 }
 

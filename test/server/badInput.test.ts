@@ -78,7 +78,7 @@ test("bodies spoilt from each route's schema", async () => {
 test.each(kindNames)('data and keys spoilt from the schema of %s', async (kind) => {
   const { key, data } = sampleRecords[kind];
   expect(checkRecord(kind, key, data).success).toBe(true);
-  const spoilt = spoil(ruleOf(kind).schema, data).filter((bad) => !checkRecord(kind, key, bad).success);
+  const spoilt = spoil(ruleOf(kind).schema(), data).filter((bad) => !checkRecord(kind, key, bad).success);
   await expectAllRefused(
     'PUT',
     `/${kind}/${key}`,
