@@ -14,7 +14,12 @@ const bleed = 8;
 export function Plot({ series, place }: { series: Series; place: number }) {
   const [width, setWidth] = useState(0);
   return (
-    <View aria-hidden style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      aria-hidden
+      style={styles.plot}
+      // A hidden tab measures 0, and keeps its drawing for when it is shown again.
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}
+    >
       {width > 0 && (
         <Svg width={width + 2 * bleed} height={frame.height} style={styles.drawing}>
           <G transform={`translate(${bleed})`} fill="none" strokeLinecap="round">

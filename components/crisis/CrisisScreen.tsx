@@ -7,6 +7,7 @@ import { useRecordStore } from '@/components/data/useRecordStore';
 import { useToday } from '@/components/data/useToday';
 import { UnlockRow } from '@/components/lock/UnlockRow';
 import { PlanRow } from '@/components/safetyPlan/PlanRow';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Notice, Problem } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -70,8 +71,10 @@ export function CrisisScreen() {
       </RowGroup>
       <UnlockRow />
       <MyPeople />
-      <CrisisSkills onOpen={(id) => open(`/crisis/skill/${id}`, 'openedSkill')} />
-      <LearnLinks />
+      <BelowTheFold>
+        <CrisisSkills onOpen={(id) => open(`/crisis/skill/${id}`, 'openedSkill')} />
+        <LearnLinks />
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useRecords } from '@/components/data/useRecords';
 import { useToday } from '@/components/data/useToday';
 import { SyncNotices } from '@/components/home/SyncNotices';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
@@ -64,13 +65,15 @@ export function DiaryScreen() {
         onDay={openEntry}
       />
       <DiaryLinks />
-      {isLoaded ? (
-        <MonthEntries key={month} month={month} entries={byDay} drafted={drafted} onOpen={openEntry} />
-      ) : (
-        <Loading label="Opening your history…" />
-      )}
-      <ReplacedDays />
-      <FreeEntriesLine />
+      <BelowTheFold>
+        {isLoaded ? (
+          <MonthEntries key={month} month={month} entries={byDay} drafted={drafted} onOpen={openEntry} />
+        ) : (
+          <Loading label="Opening your history…" />
+        )}
+        <ReplacedDays />
+        <FreeEntriesLine />
+      </BelowTheFold>
     </Screen>
   );
 }

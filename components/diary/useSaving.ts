@@ -19,6 +19,8 @@ interface Saving {
   closes?: boolean;
 }
 
+const nextPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
 export function useSaving({ date, save, toast, closes = false }: Saving) {
   const store = useRecordStore();
   const screen = useNavigation();
@@ -28,12 +30,16 @@ export function useSaving({ date, save, toast, closes = false }: Saving) {
     if (!store || !screen.isFocused()) return;
     const { cause, entryId, failure } = await save(store);
 
+    if (!cause && !failure) {
+      showToast(toast);
+      // Changing screens takes longer than saving, so the answer comes first.
+      await nextPaint();
+    }
     if (closes && !failure) leave();
     if (cause) openCheckIn({ cause, entryId, date, unsaved: unsavedWords(failure) });
     // The person may have gone to Crisis meanwhile, and no offer may cover that.
     else if (failure instanceof DiaryFull && screen.isFocused()) router.push(paywallFor(newEntry(store)));
 
     if (failure) throw failure;
-    if (!cause) showToast(toast);
   });
 }

@@ -1,5 +1,5 @@
-import { wallTime } from '@middlewater/core/days';
+import { wallTimeOn } from '@middlewater/core/days';
 
 import { useClockReading } from '@/components/data/useClockReading';
 
-export const useHour = () => useClockReading((clock) => wallTime(clock.now(), clock.timeZone()).hour);
+export const useHour = () => useClockReading((clock) => wallTimeOn(clock).hour);

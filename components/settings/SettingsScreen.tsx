@@ -9,6 +9,7 @@ import { useRecords } from '@/components/data/useRecords';
 import { LockSwitch } from '@/components/lock/LockSwitch';
 import { useAccess } from '@/components/premium/useAccess';
 import { usePlan } from '@/components/safetyPlan/usePlan';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -56,52 +57,54 @@ export function SettingsScreen() {
           />
         </RowGroup>
       </Section>
-      <Section title="Your data">
-        <RowGroup>
-          <LockSwitch />
-        </RowGroup>
-        <SyncCard />
-      </Section>
-      <Section title="Premium features">
-        <RowGroup>
-          <Row
-            icon="sparkles-outline"
-            accent="violet"
-            title="Subscription"
-            subtitle={premium ? 'Manage or cancel' : 'You are on the free plan'}
-            onPress={() => router.push('/subscription')}
-          />
-          <Row
-            icon="share-outline"
-            accent="violet"
-            title="Export"
-            subtitle="For your therapist"
-            {...premiumRow('export')}
-          />
-          <Row
-            icon="chatbubbles-outline"
-            accent="violet"
-            title="Priority support"
-            subtitle="Help with the app"
-            {...(hasTickets ? { onPress: () => router.push('/support') } : premiumRow('support'))}
-          />
-        </RowGroup>
-      </Section>
-      <Section title="About">
-        <About />
-      </Section>
-      <Section title="Account">
-        <RowGroup>
-          <Row icon="log-out-outline" accent="muted" title="Sign out" onPress={() => setSigningOut(true)} />
-          <Row
-            icon="trash-outline"
-            accent="red"
-            title="Delete account"
-            onPress={() => router.push('/delete-account')}
-          />
-        </RowGroup>
-      </Section>
-      {isSigningOut && <SignOutDialog onClose={() => setSigningOut(false)} />}
+      <BelowTheFold>
+        <Section title="Your data">
+          <RowGroup>
+            <LockSwitch />
+          </RowGroup>
+          <SyncCard />
+        </Section>
+        <Section title="Premium features">
+          <RowGroup>
+            <Row
+              icon="sparkles-outline"
+              accent="violet"
+              title="Subscription"
+              subtitle={premium ? 'Manage or cancel' : 'You are on the free plan'}
+              onPress={() => router.push('/subscription')}
+            />
+            <Row
+              icon="share-outline"
+              accent="violet"
+              title="Export"
+              subtitle="For your therapist"
+              {...premiumRow('export')}
+            />
+            <Row
+              icon="chatbubbles-outline"
+              accent="violet"
+              title="Priority support"
+              subtitle="Help with the app"
+              {...(hasTickets ? { onPress: () => router.push('/support') } : premiumRow('support'))}
+            />
+          </RowGroup>
+        </Section>
+        <Section title="About">
+          <About />
+        </Section>
+        <Section title="Account">
+          <RowGroup>
+            <Row icon="log-out-outline" accent="muted" title="Sign out" onPress={() => setSigningOut(true)} />
+            <Row
+              icon="trash-outline"
+              accent="red"
+              title="Delete account"
+              onPress={() => router.push('/delete-account')}
+            />
+          </RowGroup>
+        </Section>
+        {isSigningOut && <SignOutDialog onClose={() => setSigningOut(false)} />}
+      </BelowTheFold>
     </Screen>
   );
 }

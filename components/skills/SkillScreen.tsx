@@ -6,6 +6,7 @@ import { useSummary } from '@/components/data/useSummary';
 import { useDrafts } from '@/components/practice/useDrafts';
 import { paywallFor } from '@/components/premium/useAccess';
 import { Badge } from '@/components/ui/Badge';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Button } from '@/components/ui/Button';
 import { Loading } from '@/components/ui/Loading';
 import { Notice } from '@/components/ui/Notice';
@@ -73,7 +74,7 @@ function Detail({ skill, practices }: { skill: Skill; practices: number }) {
       <UnfinishedPractice skill={skill} showsAnswers={!isOpen} />
       <MasteryCard practices={practices} accent={accent} />
       {isOpen && <SkillGuide skill={skill} />}
-      {practices > 0 && <PastPractices skill={skill} />}
+      <BelowTheFold>{practices > 0 && <PastPractices skill={skill} />}</BelowTheFold>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { limits } from '@middlewater/core/limits';
 import { useState } from 'react';
 
 import { useToday } from '@/components/data/useToday';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
@@ -57,24 +58,26 @@ function CardForm({ date }: { date: Day }) {
       {hasNotice && <DraftNotice date={date} isOvertaken={isOvertaken} />}
 
       <MeasuresCard group="emotion" measures={measures} card={card} onChange={change} />
-      <UrgesCard measures={measures} card={card} onChange={change} />
-      <MeasuresCard group="other" measures={measures} card={card} typed={draft?.typed} onChange={change} />
-      <SkillsCard date={date} skillIds={card.skillIds} onChange={change} />
-      <CardPart title="Anything else?">
-        <TextField
-          label="Note"
-          placeholder="What you'd like to remember"
-          multiline
-          limit={limits.diaryNote}
-          value={card.note}
-          onChangeText={(note) => change((latest) => ({ ...latest, note }))}
-        />
-      </CardPart>
-      <Column gap="xs">
-        <HistoryLink date={date} />
-        {draft && !hasNotice && <DiscardDraft date={date} />}
-        {saved && <DeleteEntry date={date} what="entry" />}
-      </Column>
+      <BelowTheFold>
+        <UrgesCard measures={measures} card={card} onChange={change} />
+        <MeasuresCard group="other" measures={measures} card={card} typed={draft?.typed} onChange={change} />
+        <SkillsCard date={date} skillIds={card.skillIds} onChange={change} />
+        <CardPart title="Anything else?">
+          <TextField
+            label="Note"
+            placeholder="What you'd like to remember"
+            multiline
+            limit={limits.diaryNote}
+            value={card.note}
+            onChangeText={(note) => change((latest) => ({ ...latest, note }))}
+          />
+        </CardPart>
+        <Column gap="xs">
+          <HistoryLink date={date} />
+          {draft && !hasNotice && <DiscardDraft date={date} />}
+          {saved && <DeleteEntry date={date} what="entry" />}
+        </Column>
+      </BelowTheFold>
     </>
   );
 }

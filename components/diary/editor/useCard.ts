@@ -1,6 +1,7 @@
 // What the editor shows for a day: its draft if there is one, else its entry, else a new card.
 import type { Day } from '@middlewater/core/days';
 import { startingCard, type CardAnswers } from '@middlewater/core/diaryAnswers';
+import { useDeferredValue } from 'react';
 
 import { useLocalValue } from '@/components/data/useLocalValue';
 import { useRecord } from '@/components/data/useRecord';
@@ -14,10 +15,15 @@ export type ChangeCard = (change: (card: CardAnswers) => CardAnswers, typed?: Dr
 
 export function useCard(date: Day) {
   const store = useRecordStore();
-  const saved = useRecord('diary', date);
+  // Only an answer must show at once. What a save changes can wait, since the editor is about to close.
+  const saved = useDeferredValue(useRecord('diary', date));
   const practices = useRecords('practices', { from: date, to: date });
-  const [draft] = useLocalValue<Draft>(draftName(date));
-  const isOvertaken = useWatched(store?.state, () => !!store && !!draft && hidesChange(store, date));
+  const [latestDraft] = useLocalValue<Draft>(draftName(date));
+  const formerDraft = useDeferredValue(latestDraft);
+  const draft = latestDraft ?? formerDraft;
+  const isOvertaken = useDeferredValue(
+    useWatched(store?.state, () => !!store && !!latestDraft && hidesChange(store, date)),
+  );
   const change: ChangeCard = (how, typed) => {
     if (store) changeDraft(store, date, how, typed);
   };

@@ -3,6 +3,7 @@ import { eachDay, type DayRange } from '@middlewater/core/days';
 import { labelWithUnit, strongFrom, valueText, type Measure } from '@middlewater/core/diaryMeasures';
 import type { DiaryEntry } from '@middlewater/core/records/diary';
 
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Text } from '@/components/ui/Text';
 
 import { accentOf, groupTitles } from '../measureLook';
@@ -48,8 +49,10 @@ export function WeekGrid({ week, entries }: { week: DayRange; entries: readonly 
         </Text>
       </GridCard>
       <GridCard title={groupTitles.emotion} days={days} rows={measureRows('emotion')} />
-      <GridCard title={groupTitles.other} days={days} rows={measureRows('other')} />
-      <GridCard title="Skills used" days={days} rows={skillRows} />
+      <BelowTheFold>
+        <GridCard title={groupTitles.other} days={days} rows={measureRows('other')} />
+        <GridCard title="Skills used" days={days} rows={skillRows} />
+      </BelowTheFold>
     </>
   );
 }
