@@ -25,6 +25,8 @@ export interface DataServices {
   secrets: SecretStore;
   crypto: Cryptography;
   clock: Clock;
+  /** Resolves once the screen shows what has changed so far. */
+  whenPainted(): Promise<void>;
   onOnline: Signal;
   onForeground: Signal;
 }

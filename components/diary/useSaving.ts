@@ -5,6 +5,7 @@ import { router, useNavigation } from 'expo-router';
 import { openCheckIn } from '@/components/crisis/openCheckIn';
 import { useRecordStore } from '@/components/data/useRecordStore';
 import { paywallFor } from '@/components/premium/useAccess';
+import { useServices } from '@/components/shell/ServicesContext';
 import { useLeave } from '@/components/ui/navigation';
 import { showToast } from '@/components/ui/Toast';
 import { useAction } from '@/components/ui/useAction';
@@ -19,9 +20,8 @@ interface Saving {
   closes?: boolean;
 }
 
-const nextPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-
 export function useSaving({ date, save, toast, closes = false }: Saving) {
+  const { whenPainted } = useServices();
   const store = useRecordStore();
   const screen = useNavigation();
   const leave = useLeave();
@@ -33,7 +33,7 @@ export function useSaving({ date, save, toast, closes = false }: Saving) {
     if (!cause && !failure) {
       showToast(toast);
       // Changing screens takes longer than saving, so the answer comes first.
-      await nextPaint();
+      await whenPainted();
     }
     if (closes && !failure) leave();
     if (cause) openCheckIn({ cause, entryId, date, unsaved: unsavedWords(failure) });

@@ -20,9 +20,7 @@ export function StreakLine() {
       <Column fill gap="xxs">
         <Text variant="strong">Streak: {counted(streak, 'day')}</Text>
         <Text variant="small" ink="muted">
-          {streak === 0
-            ? 'Today can be a fresh start.'
-            : 'The cairns grow as you practise, and never shrink.'}
+          {streak === 0 ? 'Today can be a fresh start.' : 'The cairns grow as you practise.'}
         </Text>
       </Column>
     </Inline>

@@ -111,7 +111,8 @@ export function checkRecord<K extends Kind>(kind: K, key: string, data: unknown)
   if (keyIssue) return { success: false, field: 'key', message: keyIssue.message };
   if (data === null) return { success: true, data };
 
-  const parsed = schemaOf(kind, key).safeParse(data);
+  // Compiling a schema takes longer than checking the few records that a phone saves.
+  const parsed = schemaOf(kind, key).safeParse(data, { jitless: true });
   const issue = parsed.error?.issues[0];
   if (issue) return { success: false, field: ['data', ...issue.path].join('.'), message: issue.message };
 

@@ -15,6 +15,7 @@ export const portableServices = {
   crypto: cryptography,
   clock,
   region: () => getLocales()[0].regionCode,
+  whenPainted: () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))),
   onOnline,
   onForeground,
   onInactive,

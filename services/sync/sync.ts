@@ -128,7 +128,9 @@ export function createSync(store: RecordStore, { send, serverLeadMs }: Connectio
       }, retryMs);
       const stops = [
         services.onOnline(() => void request()),
-        store.state.subscribe(({ edits }, before) => edits !== before.edits && void request()),
+        store.state.subscribe(
+          ({ edits }, before) => edits !== before.edits && void services.whenPainted().then(request),
+        ),
       ];
       return () => {
         isStopped = true;

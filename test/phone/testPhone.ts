@@ -51,6 +51,7 @@ export function createTestPhone(given: Partial<Pick<DataServices, 'apiUrl' | 'fe
       apiUrl: given.apiUrl ?? 'https://api.test',
       crypto: given.crypto ?? nodeCrypto,
       clock: { now: () => time.now(), timeZone: () => time.zone },
+      whenPainted: async () => undefined,
       onOnline: online.listen,
       onForeground: foreground.listen,
       fetch: (url, init) =>

@@ -1,7 +1,14 @@
 import { Tabs } from 'expo-router/js-tabs';
 
+import { withHostScreen } from '@/components/data/HostScreen';
 import { TabBar } from '@/components/shell/TabBar';
 
 export default function TabsLayout() {
-  return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
+  return (
+    <Tabs
+      screenLayout={withHostScreen}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    />
+  );
 }
