@@ -4,7 +4,6 @@ import { quizQuestions } from '@/content/quiz';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-
 import { dayFromNumber, eachDay, lastDays } from './days';
 import { pickQuestions, scoreOf, strengthByModule } from './quiz';
 

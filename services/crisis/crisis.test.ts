@@ -44,7 +44,11 @@ describe('the numbers', () => {
     [{ crisisLine: '116 123' }, 'DE', { lineName: 'Crisis line', textLine: null }],
     [{ textLine: null }, 'US', { textLine: null }],
     [{ crisisLine: '202 555 0143', textLine: { number: '988' } }, 'US', { textLine: { number: '988' } }],
-    [{ crisisLine: '988', emergencyNumber: '911' }, 'GB', { mayBeForeign: true, local: { emergencyNumber: '999' } }],
+    [
+      { crisisLine: '988', emergencyNumber: '911' },
+      'GB',
+      { mayBeForeign: true, local: { emergencyNumber: '999' } },
+    ],
   ])('%j in %s', (own, region, expected) => expect(helpNumbers(own, region)).toMatchObject(expected));
 });
 
@@ -55,7 +59,10 @@ describe('the links', () => {
     expect(textLink('202 555 0143 x12', undefined, 'ios')).toBe('sms:2025550143');
   });
 
-  it.each([['ios', 'sms:988&body='], ['android', 'sms:988?body=']])('carry any message whole on %s', (platform, start) => {
+  it.each([
+    ['ios', 'sms:988&body='],
+    ['android', 'sms:988?body='],
+  ])('carry any message whole on %s', (platform, start) => {
     fc.assert(
       fc.property(fc.string({ minLength: 1 }), (message) => {
         const [before, body] = textLink('988', message, platform).split(start);
@@ -68,16 +75,22 @@ describe('the links', () => {
 });
 
 describe('the words', () => {
-  it.each(crisisCauses)('for %s ask about medical help after an act, and about now for an earlier day', (cause) => {
-    const isMedical = ['suicidalAct', 'selfHarmAct', 'substanceAct'].includes(cause);
-    const [today, earlier] = ['2025-03-02', '2025-03-01'].map((date) => promptFor({ cause, date }, '2025-03-02'));
-    for (const prompt of [today, earlier]) {
-      expect(prompt.isMedical).toBe(isMedical);
-      expect(prompt.title === 'Do you need medical help now?').toBe(isMedical);
-    }
-    expect(earlier.title + earlier.subtitle).toMatch(/how are things/i);
-    expect(today.title + today.subtitle).not.toMatch(/how are things/i);
-  });
+  it.each(crisisCauses)(
+    'for %s ask about medical help after an act, and about now for an earlier day',
+    (cause) => {
+      const isMedical = ['suicidalAct', 'selfHarmAct', 'substanceAct'].includes(cause);
+      const [today, earlier] = ['2025-03-02', '2025-03-01'].map((date) =>
+        promptFor({ cause, date }, '2025-03-02'),
+      );
+      for (const prompt of [today, earlier]) {
+        expect(prompt.isMedical).toBe(isMedical);
+        expect(prompt.title === 'Do you need medical help now?').toBe(isMedical);
+      }
+      expect(earlier.title + earlier.subtitle).toMatch(/how are things/i);
+      expect(today.title + today.subtitle).not.toMatch(/how are things/i);
+    },
+  );
 
-  it('include a cue for each crisis skill', () => expect(Object.keys(crisisSkillCues)).toEqual(crisisSkillIds));
+  it('include a cue for each crisis skill', () =>
+    expect(Object.keys(crisisSkillCues)).toEqual(crisisSkillIds));
 });

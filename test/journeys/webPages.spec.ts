@@ -3,7 +3,10 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { expect, test } from './support/fixtures';
 
-test('An account is deleted through the web page, by keyboard and without JavaScript', async ({ browser, server }) => {
+test('An account is deleted through the web page, by keyboard and without JavaScript', async ({
+  browser,
+  server,
+}) => {
   const { email, call } = await server.signIn();
   const page = await browser.newPage({ javaScriptEnabled: false });
   await page.goto(`${server.apiUrl}/delete-account`);
