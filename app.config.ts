@@ -13,7 +13,9 @@ const withRoomForYears = (config: ExpoConfig) =>
     return gradle;
   });
 
-export default function configure({ config }: { config: ExpoConfig }) {
+export default function configure({ config, projectRoot }: { config: ExpoConfig; projectRoot: string }) {
+  // `expo export` reads this file before it loads .env. A variable that is already set wins.
+  process.loadEnvFile(`${projectRoot}/.env`);
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
   if (URL.parse(apiUrl)?.protocol !== 'https:') {
     throw new Error(`A release needs an HTTPS address in EXPO_PUBLIC_API_URL, and "${apiUrl}" is not one.`);
