@@ -86,7 +86,7 @@ export function Screen({ title, subtitle, kind = 'page', onBack, isHelp, step, .
           <Column gap="xs">
             <Inline spread>
               <Title>{title}</Title>
-              {parts.action}
+              {!!parts.action && <View>{parts.action}</View>}
             </Inline>
             {!!subtitle && <Text ink="muted">{subtitle}</Text>}
           </Column>
