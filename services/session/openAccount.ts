@@ -21,7 +21,7 @@ interface Listeners extends CredentialListeners {
 }
 
 // Long enough for the first screen to have drawn.
-const firstScreenMs = 400;
+const historyDelayMs = 400;
 const reportedZoneName = 'reported-time-zone';
 
 export async function openAccount(
@@ -79,20 +79,15 @@ export async function openAccount(
     account: () => account,
 
     begin() {
-      // Only a new phone needs the server before it has anything to draw.
-      const isNew = sync.state.getState().firstDownload !== null;
-      const timer = setTimeout(() => {
-        if (!isNew) wake();
-        // A failure shows in the store's state.
-        store.whenWhole().catch(() => undefined);
-      }, firstScreenMs);
+      // A failure shows in the store's state.
+      const timer = setTimeout(() => store.whenWhole().catch(() => undefined), historyDelayMs);
       stops = [
         () => clearTimeout(timer),
         store.state.subscribe(({ history }) => history === 'unreadable' && listeners.onUnreadable()),
         sync.watch(),
         services.onForeground(wake),
       ];
-      if (isNew) wake();
+      void services.whenPainted().then(() => stops.length > 0 && wake());
     },
 
     /**

@@ -121,6 +121,9 @@ test('Scenario 12: expiry keeps three pending records, and a refusal is explaine
   await see(page, 'Everything is synced');
   const signedInCalls = /\/api\/(tickets|sync|account|auth\/refresh)/;
   await page.route(signedInCalls, refuse(401, 'unauthorized', 'Please sign in again.'));
+  await tap(page, 'Sign out');
+  await see(page, "We can't check that your account has everything");
+  await tap(page, 'Stay signed in');
   await tap(page, /^Priority support/);
   for (const nth of ['first', 'second', 'third']) await sendTicket(page, `The ${nth} thing that I wrote`);
   await tap(page, 'Go back');
