@@ -1,1 +1,9 @@
-module.exports = require('../metro.config');
+// Expo's defaults, with modules loading as they do in a release.
+const { getDefaultConfig } = require('expo/metro-config');
+
+const release = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = release.transformer.getTransformOptions;
+
+module.exports = config;
