@@ -44,8 +44,13 @@ it("covers the switcher, and keeps the system's back button from the hidden scre
   expect(screen).toHavePathname('/settings');
 
   // What a link opens behind the lock does not take the screen reader.
+  const nextFrame = () => act(() => jest.advanceTimersByTimeAsync(50));
+  await nextFrame();
+  focusOn.mockClear();
   await act(async () => router.push('/practice/stop'));
+  await nextFrame();
   expect(focusOn).not.toHaveBeenCalled();
   await act(async () => fireEvent.press(screen.getByText('Unlock')));
+  await nextFrame();
   expect(focusOn).toHaveBeenCalled();
 });
