@@ -32,6 +32,7 @@ export function useTapOrDrag(onPoint: (pageX: number) => void): GestureResponder
     onResponderRelease(event) {
       if (kindBy(event) !== 'scroll') onPoint(event.nativeEvent.pageX);
     },
-    onResponderTerminationRequest: () => touch.current.kind !== 'drag',
+    // The last event of an earlier scroll must not take a tap away.
+    onResponderTerminationRequest: () => touch.current.kind === 'scroll',
   };
 }

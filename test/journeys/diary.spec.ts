@@ -58,6 +58,15 @@ test('sliders take a drag and the keyboard, untouched ones stay unrated, and any
   await anxiety.press('ArrowLeft');
   await rate(page, 'Anger', 2);
   await tap(page, 'Clear Anger');
+  // A finger that scrolls the page from a slider rates nothing.
+  const shame = await page.getByRole('slider', { name: 'Shame' }).boundingBox();
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Input.synthesizeScrollGesture', {
+    x: shame.x + 100,
+    y: shame.y + 20,
+    yDistance: -150,
+    gestureSourceType: 'touch',
+  });
 
   await tap(page, 'Wise Mind', 'checkbox');
   await tap(page, 'Choose skills');
