@@ -30,5 +30,5 @@ export function DiaryLinks() {
 }
 
 const styles = StyleSheet.create({
-  link: { flexGrow: 1, minWidth: '30%', alignItems: 'center', gap: space.xxs, padding: space.xs },
+  link: { flexGrow: 1, minWidth: '25%', alignItems: 'center', gap: space.xxs, paddingVertical: space.xs },
 });

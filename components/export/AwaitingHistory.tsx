@@ -16,7 +16,7 @@ export function AwaitingHistory() {
   if (firstDownload === null) return <Loading label="Opening your history…" />;
 
   const cause = problem
-    ? 'Part of your history has not reached this phone, and needs a connection.'
+    ? 'Part of your history has not reached this phone yet. Connect to fetch the rest.'
     : 'Your history is still on its way to this phone.';
   return (
     <Notice

@@ -10,8 +10,8 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { counted, formatMoment } from '@/services/wording';
 
 const files = [
-  ['document-text-outline', 'PDF', 'a summary, then a page a week'],
-  ['grid-outline', 'CSV', 'a row an entry, for a spreadsheet'],
+  ['document-text-outline', 'PDF', 'a summary, then one page per week'],
+  ['grid-outline', 'CSV', 'one row per entry, for a spreadsheet'],
 ] as const;
 
 interface Props {

@@ -87,7 +87,7 @@ function Practice({ skill }: { skill: Skill }) {
       steps={skill.steps}
       closing={answers.length > 0 ? [gathered, reflection] : [reflection]}
       finish={{ label: 'Save practice', busy: save.busy || isFinished, onPress: () => save.run() }}
-      problem={unrated ? 'Rate how much it helped first.' : save.problem}
+      problem={unrated ? 'To save, choose how much it helped. 0 is fine.' : save.problem}
       draft={draft}
       onChange={onChange}
     />

@@ -9,7 +9,7 @@ const benefits = [
   ['compass-outline', `All ${skills.length} guided skills`],
   ['water-outline', 'Every meditation and soundscape'],
   ['book-outline', 'Unlimited diary entries'],
-  ['stats-chart-outline', 'A year of trends, and skills against mood'],
+  ['stats-chart-outline', 'A year of skill and mood trends'],
   ['document-text-outline', 'Export for your therapist'],
   ['mail-outline', 'Priority support'],
 ] as const;

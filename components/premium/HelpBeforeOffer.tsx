@@ -18,7 +18,7 @@ export function HelpBeforeOffer() {
         icon="pulse-outline"
         accent="blue"
         title="Check my urges"
-        subtitle="Free, and it saves no entry."
+        subtitle="Free, and not saved to your diary."
         onPress={() => router.push('/urge-check')}
       />
     </RowGroup>

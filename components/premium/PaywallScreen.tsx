@@ -25,7 +25,7 @@ const reasons = new Map<string | undefined, string>(
     media: 'That one is part of the full set of meditations and soundscapes.',
     newEntry: `The free diary holds ${limits.freeEntries} entries. You can still read, edit and delete them all.`,
     trend: 'Longer trends come with Premium.',
-    skillsAgainstMood: 'Skills against mood comes with Premium.',
+    skillsAgainstMood: 'Comparing skills and mood comes with Premium.',
     export: 'Export comes with Premium.',
     support: 'Priority support comes with Premium.',
   } satisfies Record<Feature['type'], string>),

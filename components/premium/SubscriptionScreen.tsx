@@ -30,7 +30,7 @@ function outlook(premium: boolean, end: string, subscription: Subscription | nul
   if (!subscription) return `It runs until ${end}.`;
   if (!subscription.renews) return `It is cancelled, and runs until ${end}.`;
   return subscription.inTrial
-    ? `Your free trial ends on ${end}. The first charge is then, unless you cancel.`
+    ? `Your free trial ends on ${end}. The first charge is then, unless you cancel at least a day before.`
     : `It renews on ${end}.`;
 }
 
@@ -45,7 +45,7 @@ export function SubscriptionScreen() {
   const manage = useAction(useServices().openUrl);
 
   return (
-    <Screen title="Subscription" subtitle="Your app store handles payment. We never see your card.">
+    <Screen title="Subscription" subtitle="Your app store handles payment. We never see your bank details.">
       <Card accent={premium ? 'violet' : 'green'}>
         <Heading>{premium ? 'Premium' : 'Free plan'}</Heading>
         {!premium && subscription?.unconfirmed ? (

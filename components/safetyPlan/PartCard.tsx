@@ -46,7 +46,9 @@ export function PartCard({
           onPress={() => router.push({ pathname: '/safety-plan', params: { part } })}
         />
       </Inline>
-      {items.length === 0 && !children && <Text ink="muted">Nothing here yet.</Text>}
+      {items.length === 0 && !children && (
+        <Text ink="muted">You can add to this whenever you are ready.</Text>
+      )}
       {items.length > 0 && (
         <Column gap={holdsContacts(part) ? 'lg' : 'sm'}>
           {items.map(({ name, phone }, index) =>

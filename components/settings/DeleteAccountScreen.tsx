@@ -45,7 +45,7 @@ export function DeleteAccountScreen() {
         subtitle="It has been a while since you signed in. Entering the code deletes your account."
         onBack={() => setStep('word')}
       >
-        <FreshCode submitLabel="Confirm and delete" onVerified={remove.run} />
+        <FreshCode accent="red" submitLabel="Confirm and delete" onVerified={remove.run} />
       </Screen>
     );
   }

@@ -18,6 +18,11 @@ export function DeletionWarning({ onContinue }: { onContinue: () => void }) {
       above={<StepBar step={1} of={2} accent="red" />}
       footer={<Button label="Continue" look="soft" accent="red" onPress={onContinue} />}
     >
+      <Notice
+        icon="card-outline"
+        accent="clay"
+        message="Deleting does not stop payments. If you have a subscription, cancel it separately in the App Store or Google Play."
+      />
       <RowGroup>
         <Row
           icon="book-outline"
@@ -38,11 +43,6 @@ export function DeletionWarning({ onContinue }: { onContinue: () => void }) {
           subtitle="Our server and this phone now, and your other phones when they next connect"
         />
       </RowGroup>
-      <Notice
-        icon="card-outline"
-        accent="clay"
-        message="Deleting does not stop payments. If you have a subscription, cancel it separately in the App Store or Google Play."
-      />
       {premium && (
         <RowGroup>
           <Row

@@ -13,12 +13,13 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 interface Props {
   email: string;
   submitLabel: string;
+  accent?: 'red';
   onVerified?: () => unknown;
 }
 
 const resentWords = 'A new code is on its way. Only the newest one works.';
 
-export function CodeForm({ email, submitLabel, onVerified }: Props) {
+export function CodeForm({ email, submitLabel, accent, onVerified }: Props) {
   const session = useSession();
   const [code, setCode] = useState('');
   const [resent, setResent] = useState(false);
@@ -56,7 +57,7 @@ export function CodeForm({ email, submitLabel, onVerified }: Props) {
       />
       <Problem message={resend.problem} />
       {resent && <Notice role="status" icon="mail-outline" message={resentWords} />}
-      <Button label={submitLabel} busy={verify.busy} onPress={() => verify.run(code)} />
+      <Button label={submitLabel} accent={accent} busy={verify.busy} onPress={() => verify.run(code)} />
       <Button label="Send a new code" look="quiet" busy={resend.busy} onPress={() => resend.run()} />
     </Card>
   );

@@ -11,7 +11,7 @@ import { useAction } from '@/components/ui/useAction';
 
 import { CodeForm } from './CodeForm';
 
-export function FreshCode(form: { submitLabel: string; onVerified: () => unknown }) {
+export function FreshCode(form: { submitLabel: string; accent?: 'red'; onVerified: () => unknown }) {
   const session = useSession();
   const email = useSessionState((state) => state.account?.email ?? '');
   const [sent, setSent] = useState(false);

@@ -19,7 +19,7 @@ export function SupportScreen() {
     <Screen title="Priority support" subtitle="For anything about the app or your account.">
       <Notice
         icon="help-buoy-outline"
-        message="This is not for emergencies, and nobody reads it straight away. If you need help now, use the button at the top."
+        message="This is not for emergencies, and nobody reads it straight away. If you need help now, use the blue button at the top."
       />
       {may(support) ? (
         <TicketForm />
@@ -27,10 +27,10 @@ export function SupportScreen() {
         <EmptyState
           icon="chatbubbles-outline"
           accent="violet"
-          title="Part of premium"
-          message="With premium, you can write to us from here, and your message is marked as a priority."
+          title="Part of Premium"
+          message="With Premium, you can write to us from here, and your message is marked as a priority."
         >
-          <Button label="See premium" accent="violet" onPress={() => router.push(paywallFor(support))} />
+          <Button label="See Premium" accent="violet" onPress={() => router.push(paywallFor(support))} />
         </EmptyState>
       )}
       <WholeHistory>

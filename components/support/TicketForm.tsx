@@ -30,7 +30,7 @@ export function TicketForm() {
     await store?.save('tickets', id, { id, message, createdAt: clock.now().toISOString() });
     setMessage(null);
     Keyboard.dismiss();
-    showToast('Thank you. Your message is saved below.');
+    showToast('Thank you. Your message is saved.');
   });
 
   return (

@@ -46,7 +46,7 @@ export function Toggle({ label, hint, on, role = 'switch', onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
   track: { width: 50, padding: 3, borderRadius: radius.round },
   trackOn: { alignItems: 'flex-end' },
   thumb: { width: 24, height: 24, borderRadius: radius.round },

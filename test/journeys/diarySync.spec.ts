@@ -64,7 +64,7 @@ test('an entry that the server refuses says so, stays on the phone, and can be s
   const row = await writeToday(page, 'Not welcome at first');
   await expect(row).toContainText('Sync refused');
   await row.click();
-  await see(page, 'the server refused it. Update the app.');
+  await see(page, "we couldn't sync it. Update the app.");
   await inspect(page, 'editor-refused');
   await page.unrouteAll();
   await tap(page, 'Try syncing again');

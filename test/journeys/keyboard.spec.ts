@@ -82,7 +82,7 @@ test('a practice', async ({ page, person, keys }) => {
   }
   await keys.enter('Next', 'How was that?');
   await keys.enter('Save practice');
-  await expect(page.getByRole('alert')).toContainText('Rate how much it helped first.');
+  await expect(page.getByRole('alert')).toContainText('To save, choose how much it helped. 0 is fine.');
   await keys.rate('How much did it help?', 4);
   await keys.enter('Save practice');
   await expect(page.getByRole('status')).toContainText('Practice saved.');

@@ -25,7 +25,7 @@ test('Acceptance 3: a practice rated 4 is saved, mastery is learning and the str
   await inspect(page, 'step-choose');
   await skipTo(page, 'How was that?');
   await tap(page, 'Save practice');
-  await see(page, 'Rate how much it helped first.');
+  await see(page, 'To save, choose how much it helped. 0 is fine.');
   await inspect(page, 'practice-rating');
   await rate(page, helped, 4);
   await rate(page, /^Intensity/, 2);

@@ -45,7 +45,7 @@ test('the name and the streak can be changed, and premium rows are locked when f
   await expect(shown(page, 'Streak:')).toHaveCount(0);
 
   await page.goto('/support');
-  await see(page, 'Part of premium');
+  await see(page, 'Part of Premium');
   await expect(page.getByRole('textbox')).toHaveCount(0);
   await inspect(page, 'support-free');
 });

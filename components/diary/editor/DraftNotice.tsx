@@ -14,7 +14,7 @@ const overtaken = {
   icon: 'git-compare-outline',
   accent: 'clay',
   message:
-    "This day's saved card has changed since you began this draft. Discard the draft to see it. If you save instead, both are kept.",
+    "This day's saved card has changed since you began this draft. You can save to keep both, or discard your draft to see the other.",
 } as const;
 
 export function DraftNotice({ date, isOvertaken }: { date: Day; isOvertaken: boolean }) {

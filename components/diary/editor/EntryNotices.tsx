@@ -25,7 +25,7 @@ export function SyncTrouble({ entry }: { entry: Held<'diary'> }) {
   const retry = useAction(useSyncNow());
   if (entry.syncState === 'refused') {
     return (
-      <Problem message={`This entry is safe on this phone, but the server refused it. ${entry.refusal}`}>
+      <Problem message={`This entry is safe on this phone, but we couldn't sync it. ${entry.refusal}`}>
         <Button
           label="Try syncing again"
           look="quiet"

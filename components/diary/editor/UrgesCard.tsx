@@ -88,7 +88,7 @@ const helpWords = "That sounds hard. You don't have to finish this card to get h
 function HelpLine() {
   return (
     <Notice role="status" icon="help-buoy-outline" message={helpWords}>
-      <Button label="Get help now" look="quiet" accent="blue" onPress={() => router.push('/crisis')} />
+      <Button label="Get help now" accent="blue" onPress={() => router.push('/crisis')} />
     </Notice>
   );
 }

@@ -34,7 +34,7 @@ export function ReplacedDays() {
           icon="time-outline"
           accent="muted"
           title="Replaced versions"
-          subtitle={`From ${counted(days.length, 'day')} changed on two phones`}
+          subtitle={`Two phones changed ${counted(days.length, 'card')}`}
           onPress={() => setOpen(true)}
         >
           {unseen.length > 0 && unseenBadge}
