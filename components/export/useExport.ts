@@ -18,10 +18,8 @@ export type Format = keyof typeof makers;
 
 const failure = 'Sharing failed. Check for free space and try again.';
 
-const afterNextPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-
 export function useExport(choices: ExportChoices) {
-  const { documents } = useServices();
+  const { documents, whenPainted } = useServices();
   const today = useToday();
   const profile = useProfile();
   const fields = useOwnFields();
@@ -34,7 +32,7 @@ export function useExport(choices: ExportChoices) {
   const sharing = useAction(async (format: Format) => {
     setLatest(format);
     // Making the file holds the thread, so the busy state has to be on screen first.
-    await afterNextPaint();
+    await whenPainted();
     await documents.share(
       makers[format](diaryExport({ entries, chainAnalyses, fields, profile }, choices, today)),
     );

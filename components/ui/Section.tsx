@@ -8,17 +8,23 @@ import { Heading } from './Heading';
 import { Column } from './Layout';
 import { Text } from './Text';
 
+export function SectionHeading({ title, hint }: { title: string; hint?: string }) {
+  return (
+    <Column gap="xxs">
+      <Heading>{title}</Heading>
+      {!!hint && (
+        <Text variant="small" ink="muted">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
 export function Section({ title, hint, children }: { title: string; hint?: string; children: ReactNode }) {
   return (
     <Column style={styles.section}>
-      <Column gap="xxs">
-        <Heading>{title}</Heading>
-        {!!hint && (
-          <Text variant="small" ink="muted">
-            {hint}
-          </Text>
-        )}
-      </Column>
+      <SectionHeading title={title} hint={hint} />
       {children}
     </Column>
   );
