@@ -1,7 +1,16 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { countDays, dayFromNumber, eachDay, lastDays, wallTime, weekAround, weekdayOf } from './days';
+import {
+  countDays,
+  dayFromNumber,
+  eachDay,
+  lastDays,
+  wallTime,
+  wallTimeOn,
+  weekAround,
+  weekdayOf,
+} from './days';
 
 const anyDay = fc.integer({ min: 15_000, max: 30_000 }).map(dayFromNumber);
 
@@ -10,6 +19,19 @@ it('reads the day and hour in the given zone', () => {
   expect(wallTime(instant, 'America/Los_Angeles')).toEqual({ day: '2027-05-03', hour: 23 });
   expect(wallTime(instant, 'Asia/Tokyo')).toEqual({ day: '2027-05-04', hour: 15 });
   expect(wallTime(new Date('2027-05-04T00:00:00Z'), 'UTC')).toEqual({ day: '2027-05-04', hour: 0 });
+});
+
+it('follows a clock however it moves, in zones off the hour too', () => {
+  const zone = fc.constantFrom('Asia/Kathmandu', 'Asia/Kolkata');
+  // The two zones reach midnight at 18:15 and 18:30.
+  const instant = fc.nat(40).map((halves) => new Date(Date.parse('2027-05-04T18:12:00Z') + halves * 30_000));
+  fc.assert(
+    fc.property(fc.array(fc.tuple(instant, zone)), (readings) => {
+      for (const [now, timeZone] of readings) {
+        expect(wallTimeOn({ now: () => now, timeZone: () => timeZone })).toEqual(wallTime(now, timeZone));
+      }
+    }),
+  );
 });
 
 it('counts a leap day', () => {

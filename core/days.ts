@@ -55,5 +55,12 @@ export function wallTime(instant: Date, timeZone: string): { day: Day; hour: num
   return { day: `${year}-${month}-${date}`, hour: Number(hour) % 24 };
 }
 
-export const wallTimeOn = (clock: { now(): Date; timeZone(): string }) =>
-  wallTime(clock.now(), clock.timeZone());
+let latest: { minute: number; zone: string; time: ReturnType<typeof wallTime> } | undefined;
+
+/** Nearly every render asks, and Intl is slow, so the answer is kept for its minute. */
+export function wallTimeOn(clock: { now(): Date; timeZone(): string }) {
+  const [now, zone] = [clock.now(), clock.timeZone()];
+  const minute = Math.floor(now.getTime() / 60_000);
+  if (latest?.minute !== minute || latest.zone !== zone) latest = { minute, zone, time: wallTime(now, zone) };
+  return latest.time;
+}

@@ -4,6 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { validated, type Edits } from './edits';
 import type { Layers } from './layers';
+import { haveSameItems } from './shelves';
 import type { Vault } from './vault';
 
 export const signInProfileName = 'profile';
@@ -11,9 +12,13 @@ export const signInProfileName = 'profile';
 export function createProfile(vault: Vault, layers: Layers, edits: Edits, stored: Partial<Profile> = {}) {
   let atSignIn = stored;
   let latest: Partial<Profile> = {};
+  let readFrom: unknown[] = [];
 
   function profile() {
-    const fields = layers.view.shelves.list('profile').map(({ key, data }) => [key, data.value]);
+    const records = layers.view.shelves.list('profile');
+    if (haveSameItems(readFrom, [records, atSignIn])) return latest;
+    readFrom = [records, atSignIn];
+    const fields = records.map(({ key, data }) => [key, data.value]);
     const fresh: Partial<Profile> = { ...atSignIn, ...Object.fromEntries(fields) };
     if (!shallow(latest, fresh)) latest = fresh;
     return latest;
