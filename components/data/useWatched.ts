@@ -1,35 +1,29 @@
 // Reads a value again whenever a zustand store changes. The store may be absent, as when signed out.
-import { use, useCallback, useSyncExternalStore } from 'react';
+import { startTransition, use, useCallback, useReducer, useSyncExternalStore } from 'react';
 
+import { catchUpLater } from './catchUpLater';
 import { HostScreen } from './HostScreen';
 
-// A screen that is out of sight catches up later, or as it comes to the front, so it never slows the one in use.
-const outOfSightDelayMs = 500;
-
-/** `read` must give the same value until something changes. */
+/** `read` must give the same value until something changes. A change that `canWait` holds up no paint. */
 export function useWatched<Value>(
   source: { subscribe(listener: () => void): () => void } | undefined,
   read: () => Value,
+  canWait?: () => boolean,
 ): Value {
   const screen = use(HostScreen);
+  // React renders a store's own updates at once, even inside a transition.
+  const [, catchUp] = useReducer((count: number) => count + 1, 0);
   const subscribe = useCallback(
     (readAgain: () => void) => {
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      function catchUp() {
-        timer = undefined;
-        readAgain();
-      }
       function onChange() {
-        if (screen?.isFocused() === false) timer ??= setTimeout(catchUp, outOfSightDelayMs);
+        if (screen?.isFocused() === false) catchUpLater(catchUp);
+        else if (canWait?.()) startTransition(catchUp);
         else readAgain();
       }
       const stops = [source?.subscribe(onChange), screen?.addListener('focus', readAgain)];
-      return () => {
-        clearTimeout(timer);
-        for (const stop of stops) stop?.();
-      };
+      return () => stops.forEach((stop) => stop?.());
     },
-    [source, screen],
+    [source, screen, canWait],
   );
   return useSyncExternalStore(subscribe, read);
 }

@@ -1,0 +1,19 @@
+// Screens that are out of sight catch up together once changes have paused, in a render that gives way to a tap.
+import { startTransition } from 'react';
+
+const pauseMs = 1000;
+const behind = new Set<() => void>();
+let changedAt = 0;
+
+function catchUpIfPaused() {
+  const waitMs = changedAt + pauseMs - performance.now();
+  if (waitMs > 0) return void setTimeout(catchUpIfPaused, waitMs);
+  startTransition(() => behind.forEach((catchUp) => catchUp()));
+  behind.clear();
+}
+
+export function catchUpLater(catchUp: () => void) {
+  changedAt = performance.now();
+  if (behind.size === 0) setTimeout(catchUpIfPaused, pauseMs);
+  behind.add(catchUp);
+}
