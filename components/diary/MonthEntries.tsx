@@ -3,7 +3,7 @@ import { monthOf, type Day } from '@middlewater/core/days';
 import type { Month } from '@middlewater/core/months';
 import { useState } from 'react';
 
-import { useSyncStatus } from '@/components/data/useSyncStatus';
+import { useFirstDownload } from '@/components/data/useFirstDownload';
 import { useToday } from '@/components/data/useToday';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -50,7 +50,7 @@ export function MonthEntries({ month, entries, drafted, onOpen }: Props) {
 function EmptyMonth({ month, onOpen }: Pick<Props, 'month' | 'onOpen'>) {
   const today = useToday();
   // On a new phone the month's entries may still be on their way.
-  if (useSyncStatus().firstDownload !== null) return null;
+  if (useFirstDownload() !== null) return null;
   const isThisMonth = month === monthOf(today);
   return (
     <EmptyState

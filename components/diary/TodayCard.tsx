@@ -1,6 +1,6 @@
 // Home's card for today's diary. It shows no rating, since Home is what an onlooker sees.
+import { useFirstDownload } from '@/components/data/useFirstDownload';
 import { useRecord } from '@/components/data/useRecord';
-import { useSyncStatus } from '@/components/data/useSyncStatus';
 import { useToday } from '@/components/data/useToday';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -32,7 +32,7 @@ export function TodayCard() {
   const entry = useRecord('diary', today);
   const hasDraft = useDraftedDays().includes(today);
   const openEntry = useOpenEntry();
-  const absent = useSyncStatus().firstDownload === null ? 'empty' : 'downloading';
+  const absent = useFirstDownload() === null ? 'empty' : 'downloading';
   const { status, action, look } = hasDraft ? stages.drafted : stages[entry ? 'saved' : absent];
   return (
     <Card accent="green">

@@ -1,10 +1,10 @@
 // What the chosen days hold, and sharing it as a file.
 import { useState } from 'react';
 
+import { useFirstDownload } from '@/components/data/useFirstDownload';
 import { useHistoryLoaded } from '@/components/data/useHistoryLoaded';
 import { useProfile } from '@/components/data/useProfile';
 import { useRecords } from '@/components/data/useRecords';
-import { useSyncStatus } from '@/components/data/useSyncStatus';
 import { useToday } from '@/components/data/useToday';
 import { useOwnFields } from '@/components/diary/useMeasures';
 import { useServices } from '@/components/shell/ServicesContext';
@@ -26,7 +26,7 @@ export function useExport(choices: ExportChoices) {
   const entries = useRecords('diary', choices.range).map(({ data }) => data);
   const chainAnalyses = useRecords('chain-analyses', choices.range).map(({ data }) => data);
   const isLoaded = useHistoryLoaded();
-  const isWhole = useSyncStatus().firstDownload === null && isLoaded;
+  const isWhole = useFirstDownload() === null && isLoaded;
   const [latest, setLatest] = useState<Format>();
 
   const sharing = useAction(async (format: Format) => {

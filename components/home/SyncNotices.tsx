@@ -1,15 +1,15 @@
 // The two things about syncing that Home mentions: a first download, and a session that needs a new code.
 import { router } from 'expo-router';
 
+import { useFirstDownload } from '@/components/data/useFirstDownload';
 import { useSessionState } from '@/components/data/useSessionState';
-import { useSyncStatus } from '@/components/data/useSyncStatus';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/Progress';
 
 export function SyncNotices() {
   const needsCode = useSessionState((state) => state.needsCode);
-  const { firstDownload } = useSyncStatus();
+  const firstDownload = useFirstDownload();
   if (needsCode) {
     return (
       <Notice

@@ -1,9 +1,9 @@
 // What the editor says of an entry that may not have arrived, that met another phone's, or that the server refused.
 import type { Day } from '@middlewater/core/days';
 
+import { useFirstDownload } from '@/components/data/useFirstDownload';
 import { useReplacedVersions } from '@/components/data/useReplacedVersions';
 import { useSyncNow } from '@/components/data/useSyncNow';
-import { useSyncStatus } from '@/components/data/useSyncStatus';
 import { Button } from '@/components/ui/Button';
 import { Notice, Problem } from '@/components/ui/Notice';
 import { useAction } from '@/components/ui/useAction';
@@ -12,7 +12,7 @@ import type { Held } from '@/services/records/types';
 import { openHistory } from '../useOpenEntry';
 
 export function StillDownloading() {
-  if (useSyncStatus().firstDownload === null) return null;
+  if (useFirstDownload() === null) return null;
   return (
     <Notice
       icon="cloud-download-outline"
