@@ -7,7 +7,7 @@ import { offlinePhone, pulled } from '@/test/phone/offlinePhone';
 import { entryFor } from '@/test/phone/records';
 
 import { changeDraft, draftedDays, draftFor, hidesChange, redateDraft } from './drafts';
-import { DiaryFull, restoreVersion, saveDraft, unsavedWords } from './entries';
+import { barrierTo, DiaryFull, rehearseSave, restoreVersion, saveDraft, unsavedWords } from './entries';
 import { findCause } from './findCause';
 import { saveField } from './ownFields';
 
@@ -50,6 +50,36 @@ test('the rule waits for the history only when older entries could change its an
   expect(whenWhole).not.toHaveBeenCalled();
   await findCause(store, heavy, yesterday, today);
   expect(whenWhole).toHaveBeenCalledOnce();
+});
+
+test.each([strongUrge, {}, { note: 'x'.repeat(2001) }])(
+  'a rehearsal changes nothing: %#',
+  async (answers) => {
+    const phone = await offlinePhone();
+    write(phone, today, answers);
+    await phone.store.local.flush();
+    phone.traffic.written.length = 0;
+    await rehearseSave(phone.store, phone.services, today);
+    await phone.store.local.flush();
+    expect(phone.traffic.written).toEqual([]);
+    expect(draftedDays(phone.store)).toEqual([today]);
+  },
+);
+
+test('a full diary and the future bar only days that have not been begun', async () => {
+  const phone = await offlinePhone();
+  const tomorrow = shiftDay(today, 1);
+  const barriers = (premium) => [today, tomorrow].map((date) => barrierTo(phone.store, date, today, premium));
+  expect(barriers(false)).toEqual([null, 'future']);
+
+  for (let back = 1; back <= 30; back++) {
+    await phone.store.save('diary', shiftDay(today, -back), entryFor(shiftDay(today, -back)));
+  }
+  expect(barriers(false)).toEqual(['full', 'future']);
+  expect(barriers(true)).toEqual([null, 'future']);
+
+  for (const date of [today, tomorrow]) write(phone, date, strongUrge);
+  expect(barriers(false)).toEqual([null, null]);
 });
 
 test('a draft outlives a kill with its base, and each save works the flag out again', async () => {

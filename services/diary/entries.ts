@@ -9,6 +9,7 @@ import type { DiaryEntry } from '@middlewater/core/records/diary';
 import { readAmount } from '@middlewater/core/typedAmount';
 
 import { ExplainedError } from '@/services/problems';
+import { validated } from '@/services/records/edits';
 import type { RecordStore } from '@/services/records/store';
 import type { DataServices } from '@/types/services';
 
@@ -42,9 +43,20 @@ export const newEntry = (store: RecordStore): Feature => ({
   savedEntries: store.summary()?.entries ?? 0,
 });
 
+const isBegun = (store: RecordStore, date: Day) =>
+  !!store.get('diary', date) || draftedDays(store).includes(date);
+
 /** A day that has been begun always opens. Any other leads to the Paywall once the free diary is full. */
 export const mayOpenDay = (store: RecordStore, date: Day, premium: boolean) =>
-  !!store.get('diary', date) || draftedDays(store).includes(date) || mayOpen(premium, newEntry(store));
+  isBegun(store, date) || mayOpen(premium, newEntry(store));
+
+/** What stands between the person and a day's card, once that day's month has been read. */
+export function barrierTo(store: RecordStore, date: Day, today: Day, premium: boolean) {
+  if (isBegun(store, date)) return null;
+  if (date > today) return 'future';
+  if (!store.summary()) return 'loading';
+  return mayOpenDay(store, date, premium) ? null : 'full';
+}
 
 async function withCrisisRule(
   store: RecordStore,
@@ -80,6 +92,15 @@ export function saveDraft(store: RecordStore, tools: Tools, date: Day, premium: 
     if (isNew && !mayOpen(premium, newEntry(store))) throw new DiaryFull();
     await store.save('diary', date, entry, draft.base);
     settleDraft(store, date, draft);
+  });
+}
+
+/** Takes the draft through a save's checks and writes nothing. They are slowest the first time after a launch. */
+export async function rehearseSave(store: RecordStore, tools: Tools, date: Day) {
+  const draft = draftFor(store, date);
+  await withCrisisRule(store, tools, { ...draft.card, id: tools.crypto.uuid(), date }, async (entry) => {
+    validated('diary', date, entry);
+    checkDraft(store, draft);
   });
 }
 

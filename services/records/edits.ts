@@ -9,10 +9,12 @@ import { StoreError } from './StoreError';
 import type { Address } from './types';
 import { knownFields, withoutUnknownFields, withUnknownFields } from './unknownFields';
 
-export function validated<K extends Kind>(kind: K, key: string, data: unknown) {
-  const checked = checkRecord(kind, key, data);
+/** Fields that only a newer app knows pass unchecked. */
+export function validated(kind: Kind, key: string, data: unknown) {
+  const schema = knownFields(kind, key, data);
+  const checked = checkRecord(kind, key, withoutUnknownFields(schema, data));
   if (!checked.success) throw new StoreError('invalid', checked);
-  return checked.data;
+  return withUnknownFields(schema, data, checked.data);
 }
 
 export function createEdits(layers: Layers, uuid: () => string, serverNow: () => number) {
@@ -36,15 +38,13 @@ export function createEdits(layers: Layers, uuid: () => string, serverNow: () =>
   }
 
   async function edit(kind: Kind, key: string, edited: unknown, base: Base) {
-    const schema = knownFields(kind, key, edited);
-    const known = validated(kind, key, withoutUnknownFields(schema, edited));
-    const checked = withUnknownFields(schema, edited, known);
+    const checked = validated(kind, key, edited);
     const isOfUnreadRecord = !view.current({ kind, key }) && (checked === null || base.lineage.length > 0);
     if (isOfUnreadRecord && !layers.isWhole()) await layers.whenWhole();
 
     await inTurn(async () => {
       const former = view.current({ kind, key })?.data;
-      const data = withUnknownFields(schema, former, checked) as Revision['data'];
+      const data = withUnknownFields(knownFields(kind, key, checked), former, checked) as Revision['data'];
       const entry = revise(
         { kind, key, data, mutationId: uuid(), now: serverNow() },
         data === null ? withHistory(kind, key, base) : base,

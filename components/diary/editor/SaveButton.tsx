@@ -17,30 +17,32 @@ import { useSaving } from '../useSaving';
 export function SaveButton({ date }: { date: Day }) {
   const services = useServices();
   const premium = usePremium();
-  const [draft] = useLocalValue(draftName(date));
   // Only a save that waits for the history lasts long enough for a spinner to be more than a flicker.
   const mayWait = !useHistoryLoaded();
-  const saving = useSaving({
+  const { run, busy, problem } = useSaving({
     date,
     save: (store) => saveDraft(store, services, date, premium),
     toast: 'Card saved',
     closes: true,
   });
 
-  // The reason goes once the card changes, to leave room above the keyboard for putting it right.
-  const [tried, setTried] = useState(draft);
-
   function save() {
-    setTried(draft);
-    void saving.run();
+    void run();
     // It would cover the check-in's call buttons.
     Keyboard.dismiss();
   }
 
   return (
     <>
-      {draft === tried && <Problem message={saving.problem} />}
-      <Button label="Save" busy={saving.busy && mayWait} onPress={save} />
+      {!!problem && <Reason date={date} message={problem} />}
+      <Button label="Save" busy={busy && mayWait} onPress={save} />
     </>
   );
+}
+
+/** It goes once the card changes, to leave room above the keyboard for putting it right. */
+function Reason({ date, message }: { date: Day; message: string }) {
+  const [draft] = useLocalValue(draftName(date));
+  const [refused] = useState(draft);
+  return draft === refused && <Problem message={message} />;
 }
