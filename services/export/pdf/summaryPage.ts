@@ -40,7 +40,7 @@ function about({ withNotes, withChainAnalyses, madeOn }: DiaryExport) {
     <p>
       <b>Everything here is self-reported.</b> It is not an assessment, and nobody monitors the entries.
       Scales run from 0 (none) to 5 (extreme). Averages leave out days that were not rated. For a yes/no
-      question, “5 of 7” means yes on five of the seven days answered. Notes ${fate(withNotes)}. Chain
+      question, <q>5 of 7</q> means yes on five of the seven days answered. Notes ${fate(withNotes)}. Chain
       analyses ${fate(withChainAnalyses)}. Made with Middlewater, a self-help app, on
       ${formatDay(madeOn, 'full')}.
     </p>
