@@ -43,32 +43,38 @@ export function createSync(store: RecordStore, { send, serverLeadMs }: Connectio
   }));
   // Writes that the server has taken, and that no pull has confirmed yet.
   const answered = new Set<QueuedWrite>();
+  // Writes that the server has refused since `now` last asked for them to be tried again.
+  const refused = new Set<QueuedWrite>();
+  // A write that fails goes to the back of the line, so that no number of them can starve another.
+  const placeInLine = new WeakMap<QueuedWrite, number>();
+  let lastPlace = 0;
   let running: Promise<void> | undefined;
   let isWanted = false;
-  let retriesRefused = false;
   let isStopped = false;
 
-  const toSend = () => exchange.waiting().filter(({ isRefused }) => retriesRefused || !isRefused);
+  const toSend = () => exchange.waiting().filter(({ write, isRefused }) => !isRefused || !refused.has(write));
+  const placeOf = ({ write }: { write: QueuedWrite }) => placeInLine.get(write) ?? 0;
 
-  /** Gives the writes that the server failed on. They stay pending, and hold up nothing else. */
+  /** Stops at the first write that fails, since the server may be down, and gives its error. */
   async function push() {
     const waiting = toSend().filter(({ write }) => !answered.has(write));
-    retriesRefused = false;
-    const skipped: { write: QueuedWrite; place: number; error: ApiError }[] = [];
-    for (const [place, { kind, key, write }] of waiting.entries()) {
+    for (const { kind, key, write } of waiting.sort((one, other) => placeOf(one) - placeOf(other))) {
+      placeInLine.delete(write);
       try {
         await send(calls.write(kind, key, write));
         answered.add(write);
       } catch (error) {
-        // Two failures in a row point to the server, and not to one record.
-        if (hasCode(error, 'unavailable') && skipped.at(-1)?.place !== place - 1) {
-          skipped.push({ write, place, error });
-        } else if (hasCode(error, 'invalid', 'too_large', 'not_found', 'premium_required')) {
-          await exchange.markRefused({ kind, key }, write, error.message);
-        } else throw error;
+        // A proxy that balks at one record's body looks like no connection.
+        if (hasCode(error, 'unavailable', 'offline')) {
+          placeInLine.set(write, ++lastPlace);
+          return error;
+        }
+        if (!hasCode(error, 'invalid', 'too_large', 'not_found', 'premium_required')) throw error;
+        refused.add(write);
+        await exchange.markRefused({ kind, key }, write, error.message);
       }
     }
-    return skipped;
+    return null;
   }
 
   async function catchUp() {
@@ -88,12 +94,11 @@ export function createSync(store: RecordStore, { send, serverLeadMs }: Connectio
 
   async function round() {
     // Without a cursor, the pull after a write could not tell that the server was restored in between.
-    const skipped = exchange.bookmark().cursor === null ? [] : await push();
+    const failure = exchange.bookmark().cursor === null ? null : await push();
     await catchUp();
-    const leftForLater = new Set(skipped.map(({ write }) => write));
-    if (toSend().some(({ write }) => !leftForLater.has(write))) isWanted = true;
+    if (toSend().some(({ write }) => !placeInLine.has(write))) isWanted = true;
     else await exchange.keepTotals();
-    if (skipped[0]) throw skipped[0].error;
+    if (failure) throw failure;
   }
 
   async function runWhileWanted() {
@@ -117,7 +122,7 @@ export function createSync(store: RecordStore, { send, serverLeadMs }: Connectio
 
     /** Also tries refused records again. It never rejects: what went wrong is the state's `problem`. */
     now() {
-      retriesRefused = true;
+      refused.clear();
       return request();
     },
 
