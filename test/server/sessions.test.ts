@@ -2,9 +2,11 @@
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
-import { entry, writeOf } from './client';
+import { entry, receiptOf, writeOf } from './client';
 import { queryAll } from './postgres';
 import { startTestServer, testClock } from './testServer';
+import { devSecrets } from '../../dev/server/backend';
+import { hmac } from '../../server/src/encryption/cipher';
 import { day, minute, second } from '../../server/src/time';
 
 const clock = testClock();
@@ -63,6 +65,7 @@ test('replaying a token whose successor has been used ends that session, and no 
   const newest = (await refresh((await refresh(me)).body)).body;
   expect(await refresh(me)).toMatchObject(unauthorized);
   expect(await refresh(newest)).toMatchObject(unauthorized);
+  expect(await readAccount(newest.accessToken)).toMatchObject(unauthorized);
   expect((await refresh(otherPhone)).status).toBe(200);
 });
 
@@ -71,6 +74,37 @@ test('signing out ends the session, and can be repeated', async () => {
     expect((await server.post('/auth/sign-out', { refreshToken })).status).toBe(204);
   }
   expect(await refresh(me)).toMatchObject(unauthorized);
+});
+
+test("an access token ends with its session, and another phone's does not", async () => {
+  const otherPhone = await server.signIn(me.email);
+  const write = (date) => me.put(`/diary/${date}`, writeOf(entry(date)));
+  // The server now remembers the token and the account's key.
+  await write('2027-01-04');
+  await server.post('/auth/sign-out', { refreshToken: me.refreshToken });
+
+  for (const answer of [
+    await write('2027-01-05'),
+    await me.put('/diary/2027-01-04', writeOf(null, { baseVersion: 1 })),
+    await me.call('GET', '/sync'),
+    await me.call('GET', '/account'),
+    await me.call('GET', '/media/rain'),
+    await me.call('POST', '/account/purchase', receiptOf('late', '2999-01-01T00:00:00.000Z')),
+    await me.call('DELETE', '/account'),
+  ]) {
+    expect(answer).toMatchObject(unauthorized);
+  }
+  expect((await otherPhone.sync()).records).toMatchObject([{ version: 1, data: entry('2027-01-04') }]);
+});
+
+test('an access token from version 1.0.0, which names no session, still works', async () => {
+  const { sub, signedInAt, iat, exp } = decodeJwt(me.accessToken);
+  const token = await new SignJWT({ sub, signedInAt, iat, exp })
+    .setProtectedHeader({ alg: 'HS256' })
+    .sign(hmac(devSecrets.tokenSecret, 'access'));
+  const { put, sync } = server.withToken(token);
+  await put('/diary/2027-01-05', writeOf(entry('2027-01-05')));
+  expect((await sync()).records).toMatchObject([{ key: '2027-01-05' }]);
 });
 
 test('a session ends after 180 days without use', async () => {

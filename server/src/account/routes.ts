@@ -28,16 +28,16 @@ const schemas = {
 
 export const accountRoutes: Routes = async (server, context) => {
   server.get('/account', { schema: schemas.read }, async ({ caller }) =>
-    describeAccount(context, await admit(context, caller.accountId)),
+    describeAccount(context, await admit(context, caller)),
   );
 
   server.post('/account/purchase', { schema: schemas.purchase }, async ({ caller, body }) => {
-    await admit(context, caller.accountId);
+    await admit(context, caller);
     return describeAccount(context, await acceptReceipt(context, caller.accountId, body.receipt));
   });
 
   server.delete('/account', { schema: schemas.remove }, async ({ caller }, reply) => {
-    await admitAndLock(context, caller.accountId, async (transaction, row) => {
+    await admitAndLock(context, caller, async (transaction, row) => {
       if (context.clock.now().getTime() - caller.signedInAt > freshSignIn) {
         throw new ApiError('reauth_required', 'Enter a fresh code to delete your account.');
       }

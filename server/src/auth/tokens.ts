@@ -12,6 +12,8 @@ export interface Caller {
   accountId: string;
   /** When a code was entered, in milliseconds. A refresh carries it over unchanged. */
   signedInAt: number;
+  /** Missing from an access token that version 1.0.0 issued, which lasts its ten minutes regardless. */
+  sessionId?: string;
 }
 
 /** It has no expiry of its own, so that it can name a deleted account however late it is shown. */
@@ -44,7 +46,7 @@ export function createTokens(tokenSecret: string, clock: Clock) {
     async issue({ accountId, signedInAt, sessionId, generation, secret }: RefreshClaims) {
       const refreshClaims: RefreshClaims = { accountId, signedInAt, sessionId, generation, secret };
       return {
-        accessToken: await unsigned({ accountId, signedInAt })
+        accessToken: await unsigned({ accountId, signedInAt, sessionId })
           .setIssuedAt(clock.now())
           .setExpirationTime(after(clock.now(), accessLifetime))
           .sign(accessKey),

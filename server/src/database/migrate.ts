@@ -5,11 +5,13 @@ import type { Database } from './connect';
 import * as tables from './migrations/0001-tables';
 import * as hotPaths from './migrations/0002-hot-paths';
 import * as firstVersions from './migrations/0003-first-versions';
+import * as liveSessions from './migrations/0004-live-sessions';
 
 const migrations = {
   '0001-tables': tables,
   '0002-hot-paths': hotPaths,
   '0003-first-versions': firstVersions,
+  '0004-live-sessions': liveSessions,
 };
 
 export async function migrate({ query }: Database) {

@@ -16,7 +16,7 @@ const noSuchAudio = () => new ApiError('not_found', 'id: There is no such audio.
 
 export const mediaRoutes: Routes = async (server, context) => {
   server.get<{ Params: { id: string } }>('/media/:id', { schema }, async (request, reply) => {
-    const { premium } = premiumOf(await admit(context, request.caller.accountId), context.clock.now());
+    const { premium } = premiumOf(await admit(context, request.caller), context.clock.now());
     const id = mediaIds.find((known) => known === request.params.id);
     if (!id) throw noSuchAudio();
     if (!mayOpen(premium, { type: 'media', id })) {

@@ -6,6 +6,7 @@ import type { Context } from '../context';
 
 interface SealedEdit extends Omit<Write, 'data'> {
   account: string;
+  session?: string;
   kind: string;
   key: string;
   /** Ciphertext, in base64. A deletion has none. */
@@ -15,10 +16,11 @@ interface SealedEdit extends Omit<Write, 'data'> {
 // Accounts are locked in the order of their ids, so two batches can't deadlock.
 const statement = `
   select place, write_if_current(
-    account, $2, $3, "baseVersion", kind, key, "mutationId", "updatedAt", supersedes, decode(body, 'base64')
+    if_signed_in(account, session), $2, $3,
+    "baseVersion", kind, key, "mutationId", "updatedAt", supersedes, decode(body, 'base64')
   ) as version
   from json_to_recordset($1) as edit (
-    place integer, account uuid, "baseVersion" bigint, kind text, key text,
+    place integer, account uuid, session uuid, "baseVersion" bigint, kind text, key text,
     "mutationId" text, "updatedAt" timestamptz, supersedes text[], body text
   )
   order by account, place`;

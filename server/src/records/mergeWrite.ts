@@ -5,6 +5,7 @@ import type { Revision, ServerRecord, Write, WriteAnswer } from '@middlewater/co
 
 import { ownerOf } from '../account/accounts';
 import { admitAndLock } from '../account/admit';
+import type { Caller } from '../auth/tokens';
 import type { Context } from '../context';
 import { accountRecords, type AccountRecords } from './accountRecords';
 import { premiumOf } from '../premium/status';
@@ -49,8 +50,8 @@ async function deleteHistory(
   }
 }
 
-export function mergeWrite(context: Context, accountId: string, kind: Kind, key: string, sent: Write) {
-  return admitAndLock(context, accountId, async (transaction, account): Promise<WriteAnswer> => {
+export function mergeWrite(context: Context, caller: Caller, kind: Kind, key: string, sent: Write) {
+  return admitAndLock(context, caller, async (transaction, account): Promise<WriteAnswer> => {
     const records = accountRecords(transaction, ownerOf(context, account));
     const stored = await records.find(kind, key);
     const isNew = await records.remember(kind, key, sent.mutationId);
@@ -60,7 +61,7 @@ export function mergeWrite(context: Context, accountId: string, kind: Kind, key:
     if (kind === 'tickets' && sent.data) {
       const priority = stored?.data?.priority ?? premiumOf(account, context.clock.now()).premium;
       write = { ...sent, data: { ...sent.data, priority } };
-      await queueTicket(transaction, accountId, key);
+      await queueTicket(transaction, account.id, key);
     }
 
     const isCurrent = stored && (await records.isUnchangedSince(stored, write.baseVersion));

@@ -35,7 +35,7 @@ function checkWrite(kind: Kind, key: string, sent: Write, now: Date): Write {
 const syncRoute: Routes = async (server, context) => {
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   server.get('/sync', { schema: schemas.sync }, async ({ caller, query }) =>
-    syncSince(context, await admit(context, caller.accountId), query.since),
+    syncSince(context, await admit(context, caller), query.since),
   );
 };
 
@@ -49,10 +49,10 @@ export const recordRoutes: Routes<{ onTicket(): void }> = async (server, context
       if (!isKind(kind)) throw new ApiError('not_found', 'kind: There is no such kind of record.');
       const checked = checkWrite(kind, key, body, context.clock.now());
 
-      const record = await tryPlainEdit(caller.accountId, kind, key, checked);
+      const record = await tryPlainEdit(caller, kind, key, checked);
       if (record) return { record, replaced: null };
 
-      const answer = await mergeWrite(context, caller.accountId, kind, key, checked);
+      const answer = await mergeWrite(context, caller, kind, key, checked);
       if (kind === 'tickets') context.onTicket();
       return answer;
     },
