@@ -10,6 +10,7 @@ export interface Clock {
 export interface Mail {
   to: string;
   replyTo?: string;
+  messageId?: string;
   subject: string;
   text: string;
 }

@@ -8,6 +8,7 @@ import { defaultRateLimits } from '../../server/src/context';
 import { statusOf } from '../../server/src/http/errors';
 import { deepestNesting } from '../../server/src/http/jsonBodies';
 import { pageLimits } from '../../server/src/records/sync';
+import { ticketsPerDay } from '../../server/src/support/ticketMail';
 
 const errorMeanings = {
   invalid: 'The request is malformed. The message starts with the field at fault.',
@@ -96,6 +97,10 @@ export async function apiPage(routes) {
         [
           'Codes',
           `${codesPerAddress} an hour for an email address, ${codesPerNetwork} for a network address`,
+        ],
+        [
+          "An account's tickets",
+          `${ticketsPerDay} mailed a day. The rest are accepted, and wait their turn.`,
         ],
         ['A page of `/sync`', `${pageLimits.records} records, holding ${pageLimits.bytes / 1024} KB of data`],
       ],

@@ -37,7 +37,7 @@ export interface Tables {
   };
   sessions: { id: string; account_id: string; generation: number; token_hash: Buffer; expires_at: Date };
   subscriptions: { id_hash: Buffer; account_id: string; expires_at: Date; stated_at: Date };
-  ticket_mail: { account_id: string; key: string; due_at: Generated<Date | null> };
+  ticket_mail: { account_id: string; key: string; due_at: Generated<Date | null>; turn_at: Generated<Date> };
   sign_in_codes: { email_hash: Buffer; code_hash: Buffer; tries: number; expires_at: Date };
   code_requests: { subject_hash: Buffer; times: Date[] };
   deleted_accounts: { id_hash: Buffer };

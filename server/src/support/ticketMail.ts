@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { emailOf, ownerOf } from '../account/accounts';
 import type { Context, Mail } from '../context';
 import type { Transaction } from '../database/connect';
+import { hash } from '../encryption/cipher';
 import { accountRecords } from '../records/accountRecords';
 
 interface Queued {
@@ -14,12 +15,18 @@ interface Queued {
 
 const now = sql<Date>`now()`;
 
+export const ticketsPerDay = 10;
+
+/** A ticket over the limit waits for its turn. The caller holds the account's lock, so no turn is given twice. */
 export async function queueTicket(transaction: Transaction, accountId: string, key: string) {
-  await transaction
-    .insertInto('ticket_mail')
-    .values({ account_id: accountId, key })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await sql`
+    insert into ticket_mail (account_id, key, turn_at, due_at)
+    select ${accountId}, ${key}, turn, turn from greatest(now(), (
+      select turn_at + interval '24 hours' from ticket_mail
+      where account_id = ${accountId} order by turn_at desc offset ${ticketsPerDay - 1} limit 1
+    )) as turn
+    on conflict do nothing
+  `.execute(transaction);
 }
 
 /** Putting a ticket off hides it from other servers, and brings it back if this one dies while sending. */
@@ -48,7 +55,10 @@ function compose(context: Context, { account_id, key }: Queued) {
 
     const { message, createdAt, priority } = ticket.parse(record.data);
     const from = emailOf(context, account);
+    const domain = context.supportEmail.replace(/^.*@|>$/g, '');
     return {
+      // The same each time, so that a mailbox can drop a repeat. A phone chooses the key, so that alone won't do.
+      messageId: `<${hash(`${from} ${key}`).toString('hex', 0, 16)}@${domain}>`,
       to: context.supportEmail,
       replyTo: from,
       subject: `${priority ? '[Priority] ' : ''}Middlewater support request ${key.slice(0, 8)}`,
