@@ -1,29 +1,28 @@
 // Asks before signing out, and says exactly what would be lost.
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useRecordStore } from '@/components/data/useRecordStore';
 import { useSession } from '@/components/data/useSession';
 import { useSessionState } from '@/components/data/useSessionState';
-import { useSyncNow } from '@/components/data/useSyncNow';
 import { useSyncStatus } from '@/components/data/useSyncStatus';
 import { useWatched } from '@/components/data/useWatched';
 import { Dialog } from '@/components/ui/Dialog';
 import { Problem } from '@/components/ui/Notice';
 import { useAction } from '@/components/ui/useAction';
+import { checkBeforeSignOut, describeDoubt, type SignOutCheck } from '@/services/settings/signOutCheck';
 import { countDrafts, describeLoss } from '@/services/settings/signOutLoss';
-
-const unconfirmed =
-  "We can't check that your account has everything on this phone. Sign in again first to be sure.";
 
 export function SignOutDialog({ onClose }: { onClose: () => void }) {
   const local = useRecordStore()?.local;
   const drafts = useWatched(local?.state, () => (local ? countDrafts(local) : 0));
   const { pending, refused } = useSyncStatus();
   const needsCode = useSessionState((state) => state.needsCode);
-  const loss = describeLoss(pending + refused, drafts) ?? (needsCode ? unconfirmed : null);
-  // If the server was restored from a backup, only a sync shows that this phone holds the one copy.
-  const syncNow = useSyncNow();
-  useEffect(() => void syncNow(), [syncNow]);
+  const sync = useSessionState((state) => state.sync);
+  const [check, setCheck] = useState<SignOutCheck>('checking');
+  useEffect(() => (sync ? checkBeforeSignOut(sync, setCheck) : undefined), [sync]);
+  const warning = [describeLoss(pending + refused, drafts), describeDoubt(check, needsCode)]
+    .filter(Boolean)
+    .join(' ');
   const signOut = useAction(useSession().signOut);
   return (
     <Dialog
@@ -31,15 +30,15 @@ export function SignOutDialog({ onClose }: { onClose: () => void }) {
       title="Sign out?"
       message="This removes your diary and any drafts from this phone and stops the reminder. Whatever has synced will be there when you sign in again."
       confirm={{
-        label: loss ? 'Sign out anyway' : 'Sign out',
-        accent: loss ? 'red' : 'green',
-        busy: signOut.busy,
+        label: check === 'checking' ? 'Checking your account' : warning ? 'Sign out anyway' : 'Sign out',
+        accent: warning ? 'red' : 'green',
+        busy: check === 'checking' || signOut.busy,
         onPress: () => signOut.run(),
       }}
       cancelLabel="Stay signed in"
       onClose={onClose}
     >
-      <Problem message={loss} />
+      <Problem message={warning} />
       <Problem message={signOut.problem} />
     </Dialog>
   );

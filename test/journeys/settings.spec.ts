@@ -1,8 +1,10 @@
 import { supportEmail } from '@/dev/server/backend';
+import { entry } from '@/test/server/client';
+import { queryAll } from '@/test/server/postgres';
 
 import { watchDialer } from './support/dialer';
 import { expect, test } from './support/fixtures';
-import { see, shown, tap, type } from './support/gestures';
+import { button, see, shown, tap, type } from './support/gestures';
 import { inspect } from './support/inspect';
 
 async function sendTicket(phone, message) {
@@ -122,7 +124,7 @@ test('Scenario 12: expiry keeps three pending records, and a refusal is explaine
   const signedInCalls = /\/api\/(tickets|sync|account|auth\/refresh)/;
   await page.route(signedInCalls, refuse(401, 'unauthorized', 'Please sign in again.'));
   await tap(page, 'Sign out');
-  await see(page, "We can't check that your account has everything");
+  await see(page, "We couldn't check that your account has everything");
   await tap(page, 'Stay signed in');
   await tap(page, /^Priority support/);
   for (const nth of ['first', 'second', 'third']) await sendTicket(page, `The ${nth} thing that I wrote`);
@@ -175,6 +177,35 @@ test('Scenario 12: signing out says "3" and asks, and the next account sees none
   await expect(page.getByRole('textbox')).toBeEmpty();
   await expect(shown(page, 'that I wrote')).toHaveCount(0);
   expect([...(await next.stored('tickets')), ...(await person.stored('tickets'))]).toEqual([]);
+});
+
+test('after a restore, signing out asks while it cannot check, and waits while it can', async ({
+  page,
+  newPerson,
+  server,
+}) => {
+  const person = await newPerson();
+  await person.has('diary', '2024-05-03', entry('2024-05-03', 'The only copy'));
+  await person.signInOn(page);
+  await tap(page, 'Settings');
+  await see(page, 'Everything is synced');
+  await page.route('**/api/sync*', (route) => route.abort());
+  await queryAll(
+    server.databaseUrl,
+    `delete from records where account_id = '${person.user.id}';
+     delete from mutations where account_id = '${person.user.id}';
+     update accounts set epoch = gen_random_uuid() where id = '${person.user.id}'`,
+  );
+  await tap(page, 'Sign out');
+  await see(page, "We couldn't check that your account has everything");
+  await expect(button(page, 'Sign out anyway')).toBeVisible();
+  await tap(page, 'Stay signed in');
+
+  await page.unroute('**/api/sync*');
+  await tap(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out', exact: true }).click();
+  await see(page, 'Sign in with email');
+  expect(await person.stored('diary')).toMatchObject([{ note: 'The only copy' }]);
 });
 
 test('past tickets stay within reach once premium has lapsed', async ({ page, newPerson }) => {
