@@ -3,9 +3,9 @@ import { useState } from 'react';
 
 import { useToday } from '@/components/data/useToday';
 import { useServices } from '@/components/shell/ServicesContext';
-import { newDraft, type Draft } from '@/services/practice/draft';
+import { newDraft, type Draft, type DraftKind } from '@/services/practice/draft';
 
-import { useDrafts, type DraftKind } from './useDrafts';
+import { useDrafts } from './useDrafts';
 
 export interface DraftProps {
   draft: Draft;

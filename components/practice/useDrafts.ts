@@ -1,13 +1,17 @@
 // The unfinished practices, by skill, or chain analyses, by day.
 import { useLocalValue } from '@/components/data/useLocalValue';
 import { useToday } from '@/components/data/useToday';
-import { isUnderWay, isWorthKeeping, type Draft } from '@/services/practice/draft';
-
-export type DraftKind = 'practices' | 'chains';
+import {
+  draftsName,
+  isWorthKeeping,
+  underWayIn,
+  type Draft,
+  type DraftKind,
+  type Drafts,
+} from '@/services/practice/draft';
 
 export function useDrafts(kind: DraftKind) {
-  // One value holds them all: its name is stored in the clear, where a skill or a day would say too much.
-  const [stored, store] = useLocalValue<Record<string, Draft>>(`unfinished-${kind}`);
+  const [stored, store] = useLocalValue<Drafts>(draftsName(kind));
   const today = useToday();
   const kept = Object.entries(stored ?? {}).filter(([, draft]) => isWorthKeeping(draft, today));
 
@@ -17,10 +21,5 @@ export function useDrafts(kind: DraftKind) {
     store(all.length > 0 ? Object.fromEntries(all) : null);
   }
 
-  return {
-    drafts: new Map(kept),
-    /** Those worth offering to continue, the one touched last first. */
-    underWay: new Map(kept.filter(([, draft]) => isUnderWay(draft)).reverse()),
-    keep,
-  };
+  return { drafts: new Map(kept), underWay: underWayIn(stored, today), keep };
 }

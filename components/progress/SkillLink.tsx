@@ -1,16 +1,13 @@
 // A row that opens a skill, or the Paywall if it is locked.
-import { router } from 'expo-router';
-
-import { paywallFor } from '@/components/premium/useAccess';
 import { useMayPractise } from '@/components/skills/useMayPractise';
-import { useMayRead } from '@/components/skills/useMayRead';
+import { useOpenSkill } from '@/components/skills/useOpenSkill';
 import { Row } from '@/components/ui/Row';
 import { moduleAccents } from '@/constants/colors';
 import { findSkill } from '@/content/skills';
 
 export function SkillLink({ skillId, subtitle }: { skillId: string; subtitle: string }) {
   const mayPractise = useMayPractise();
-  const mayRead = useMayRead();
+  const openSkill = useOpenSkill();
   const skill = findSkill(skillId);
   if (!skill) return null;
   return (
@@ -20,9 +17,7 @@ export function SkillLink({ skillId, subtitle }: { skillId: string; subtitle: st
       title={skill.title}
       subtitle={subtitle}
       locked={!mayPractise(skill)}
-      onPress={() =>
-        router.push(mayRead(skill) ? `/skill/${skill.id}` : paywallFor({ type: 'skill', skill }))
-      }
+      onPress={() => openSkill(skill)}
     />
   );
 }

@@ -1,10 +1,8 @@
 // Skills as rows, each with its mastery or its lock.
 import { masteryOf } from '@middlewater/core/mastery';
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { useSummary } from '@/components/data/useSummary';
-import { paywallFor } from '@/components/premium/useAccess';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -14,10 +12,12 @@ import { masteryLabels } from '@/content/mastery';
 import type { Skill } from '@/types/skill';
 
 import { useMayPractise } from './useMayPractise';
+import { useOpenSkill } from './useOpenSkill';
 
 export function SkillList({ skills }: { skills: readonly Skill[] }) {
   const totals = useSummary()?.skills;
   const mayPractise = useMayPractise();
+  const openSkill = useOpenSkill();
 
   return (
     <RowGroup>
@@ -27,6 +27,7 @@ export function SkillList({ skills }: { skills: readonly Skill[] }) {
           skill={skill}
           practices={totals?.[skill.id]?.practices ?? 0}
           locked={!mayPractise(skill)}
+          onOpen={openSkill}
         />
       ))}
     </RowGroup>
@@ -37,12 +38,11 @@ interface RowProps {
   skill: Skill;
   practices: number;
   locked: boolean;
+  onOpen: (skill: Skill) => void;
 }
 
-function SkillRow({ skill, practices, locked }: RowProps) {
+function SkillRow({ skill, practices, locked, onOpen }: RowProps) {
   const accent = moduleAccents[skill.module];
-  // After premium lapses, a person's own practices are still theirs to read.
-  const opens = !locked || practices > 0;
   return (
     <Row
       icon={skill.icon}
@@ -50,7 +50,7 @@ function SkillRow({ skill, practices, locked }: RowProps) {
       title={skill.title}
       subtitle={skill.summary}
       locked={locked}
-      onPress={() => router.push(opens ? `/skill/${skill.id}` : paywallFor({ type: 'skill', skill }))}
+      onPress={() => onOpen(skill)}
     >
       {practices > 0 && (
         <View style={styles.mastery}>

@@ -20,6 +20,7 @@ import { MasteryCard } from './MasteryCard';
 import { PastPractices, UnfinishedPractice } from './PastPractices';
 import { SkillGuide } from './SkillGuide';
 import { useMayPractise } from './useMayPractise';
+import { useMayRead } from './useMayRead';
 
 export function SkillScreen({ skill }: { skill: Skill }) {
   const summary = useSummary();
@@ -33,10 +34,11 @@ export function SkillScreen({ skill }: { skill: Skill }) {
 
 function Detail({ skill, practices }: { skill: Skill; practices: number }) {
   const mayPractise = useMayPractise();
+  const mayRead = useMayRead();
   const isUnfinished = useDrafts('practices').underWay.has(skill.id);
   const isOpen = mayPractise(skill);
   // Decided once, so that deleting a locked skill's last practice does not spring the Paywall.
-  const [opens] = useState(isOpen || isUnfinished || practices > 0);
+  const [opens] = useState(() => mayRead(skill));
   const accent = moduleAccents[skill.module];
   const paywall = paywallFor({ type: 'skill', skill });
   if (!opens) return <Redirect href={paywall} />;

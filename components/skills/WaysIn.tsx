@@ -9,15 +9,17 @@ import { findSkill } from '@/content/skills';
 import { describePlace } from '@/services/practice/draft';
 
 import { useMayPractise } from './useMayPractise';
+import { useOpenSkill } from './useOpenSkill';
 
-/** Older ones still wait on their own skill's page. A locked one always shows, since its row leads to the Paywall. */
+/** Older ones still wait on their own skill's page. */
 const mostUnfinished = 2;
 
 export function WaysIn() {
   const mayPractise = useMayPractise();
+  const openSkill = useOpenSkill();
   const unfinished = [...useDrafts('practices').underWay].flatMap(([id, draft], index) => {
     const skill = findSkill(id);
-    return skill && (index < mostUnfinished || !mayPractise(skill)) ? { skill, draft } : [];
+    return skill && index < mostUnfinished ? { skill, draft } : [];
   });
   return (
     <RowGroup>
@@ -35,7 +37,7 @@ export function WaysIn() {
           title={`Continue ${skill.title}`}
           subtitle={describePlace(draft, skill.steps)}
           locked={!mayPractise(skill)}
-          onPress={() => router.push(mayPractise(skill) ? `/practice/${skill.id}` : `/skill/${skill.id}`)}
+          onPress={() => (mayPractise(skill) ? router.push(`/practice/${skill.id}`) : openSkill(skill))}
         />
       ))}
     </RowGroup>

@@ -41,6 +41,20 @@ export const isWorthKeeping = (draft: Draft, today: Day) =>
 
 export const isUnderWay = (draft: Draft) => hasWords(draft) || draft.position > openingPosition;
 
+export type DraftKind = 'practices' | 'chains';
+export type Drafts = Record<string, Draft>;
+
+/** One value holds them all: its name is stored in the clear, where a skill or a day would say too much. */
+export const draftsName = (kind: DraftKind) => `unfinished-${kind}`;
+
+/** Those worth offering to continue, the one touched last first. */
+export const underWayIn = (drafts: Drafts | undefined, today: Day) =>
+  new Map(
+    Object.entries(drafts ?? {})
+      .filter(([, draft]) => isWorthKeeping(draft, today) && isUnderWay(draft))
+      .reverse(),
+  );
+
 export function describePlace({ position }: Draft, steps: readonly Step[]) {
   return position < steps.length ? `Step ${Math.max(0, position) + 1} of ${steps.length}` : 'Ready to save';
 }

@@ -18,3 +18,14 @@ export async function renderApp(initialUrl, { user = {}, phone = createTestPhone
   await screen.findByRole('button', { name: "I'm struggling" });
   return phone;
 }
+
+/** A signed-in phone for `renderApp`, with whatever `fill` stored on it. */
+export async function phoneHolding(fill) {
+  const phone = createTestPhone();
+  await storeSignIn(phone.services);
+  await phone.launch();
+  await fill(phone.store);
+  await phone.store.local.flush();
+  await phone.session.stop();
+  return phone;
+}
