@@ -3,9 +3,12 @@ import { router } from 'expo-router';
 
 import { Lifelines } from '@/components/crisis/Lifelines';
 import { useHelpNumbers } from '@/components/crisis/useHelpNumbers';
+import { useAppLock } from '@/components/lock/useAppLock';
+import { useUnlock } from '@/components/lock/useUnlock';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loading';
+import { Problem } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 
@@ -24,7 +27,7 @@ export function NoPlanScreen({ status }: { status: 'closed' | 'downloading' | 'b
           title="A plan is private"
           message="It opens once Middlewater is unlocked and you're signed in."
         >
-          <Button label="Unlock or sign in" look="soft" accent="blue" onPress={() => router.dismissTo('/')} />
+          <WayToPlan />
         </EmptyState>
       )}
       {status === 'blank' && (
@@ -41,5 +44,26 @@ export function NoPlanScreen({ status }: { status: 'closed' | 'downloading' | 'b
       </Section>
       <PlanHistoryLink when="seen" />
     </Screen>
+  );
+}
+
+/** It unlocks here, because going to the lock screen would close Crisis. */
+function WayToPlan() {
+  const unlock = useUnlock();
+  if (!useAppLock().isLocked) {
+    return <Button label="Sign in" look="soft" accent="blue" onPress={() => router.dismissTo('/')} />;
+  }
+  return (
+    <>
+      <Problem message={unlock.problem} />
+      <Button
+        label="Unlock"
+        icon="lock-open-outline"
+        look="soft"
+        accent="blue"
+        busy={unlock.busy}
+        onPress={() => unlock.run()}
+      />
+    </>
   );
 }

@@ -191,12 +191,10 @@ test('behind the lock, Crisis is logged and shows nothing of the plan or its peo
   await expect(page.getByText(/Priya|555 0100|My niece/)).toHaveCount(0);
   await expect.poll(() => robin.stored('crisis-events')).toHaveLength(1);
 
-  await tap(page, 'Unlock or sign in');
+  await inspect(page, 'plan-locked');
   await unlock(page);
-  await tap(page, 'Settings');
-  await tap(page, /^Safety plan/);
   await see(page, 'My niece');
-  await tap(page, "I'm struggling");
+  await tap(page, 'Go back');
   await see(page, 'Priya');
 
   // As on coming back from a call. With nobody to answer it, the system's prompt is cancelled.
