@@ -1,18 +1,18 @@
-// The shore, with cairns as tall as this person's mastery.
-import { stonesFor } from '@middlewater/core/cairns';
+// The shore, with cairns as tall as this person's mastery has ever been.
+import { cairnsOf } from '@middlewater/core/cairns';
 import { moduleIds, type ModuleId } from '@middlewater/core/modules';
 
+import { useProfile } from '@/components/data/useProfile';
 import { useSummary } from '@/components/data/useSummary';
 import { modules } from '@/content/modules';
-import { skillsIn } from '@/content/skills';
+import { skills } from '@/content/skills';
 import { counted } from '@/services/wording';
 
 import { Shore } from './Shore';
 
 export function MyShore() {
-  const practised = useSummary()?.skills;
-  const stonesIn = (module: ModuleId) =>
-    stonesFor(skillsIn(module).map(({ id }) => practised?.[id]?.practices ?? 0));
+  const cairns = cairnsOf(useSummary(), skills, useProfile().cairns);
+  const stonesIn = (module: ModuleId) => cairns[module];
   const heights = moduleIds.map(
     (module) => `${modules[module].title}, ${counted(stonesIn(module), 'stone')}`,
   );

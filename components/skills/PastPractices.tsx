@@ -8,6 +8,7 @@ import { NewestFirst } from '@/components/practice/NewestFirst';
 import { SkillAnswers } from '@/components/practice/SkillAnswers';
 import { useDrafts } from '@/components/practice/useDrafts';
 import { Section } from '@/components/ui/Section';
+import { deletePractice } from '@/services/practice/deletePractice';
 import { answersIn, describePlace } from '@/services/practice/draft';
 import { formatMoment } from '@/services/wording';
 import type { Skill } from '@/types/skill';
@@ -35,7 +36,7 @@ export function PastPractices({ skill }: { skill: Skill }) {
             title={formatMoment(data.completedAt ?? data.startedAt)}
             subtitle={describeRatings(data)}
             warning="Its answers will go from all your phones, and it will no longer count towards mastery."
-            onDelete={() => store?.remove('practices', key)}
+            onDelete={() => (store ? deletePractice(store, key) : undefined)}
           >
             <SkillAnswers skill={skill} answers={withNote(data.answers ?? [], data.note)} />
           </KeptCard>

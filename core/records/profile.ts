@@ -1,8 +1,10 @@
 // The profile. Each field is a record of its own, `{ value }`, so that two phones' changes merge.
 import { z } from 'zod';
 
+import { mostStones } from '../cairns';
 import { day, phoneNumber, requiredText, text } from '../fields';
 import { limits } from '../limits';
+import { moduleIds } from '../modules';
 
 export const profile = z.object({
   displayName: requiredText(limits.displayName, 'Enter a name or a nickname.'),
@@ -20,6 +22,8 @@ export const profile = z.object({
   therapyWeekday: z.int().min(0).max(6),
   /** The day of the latest check-in that Home has asked after. */
   askedAfter: day,
+  /** The stones in each cairn on Home when a practice was last deleted. They never fall below it. */
+  cairns: z.record(z.enum(moduleIds), z.int().min(1).max(mostStones)),
 });
 export type Profile = z.infer<typeof profile>;
 export type ProfileField = keyof Profile;
