@@ -33,7 +33,6 @@ test('Acceptance 8: 90 minutes with Rain shows 90:00, and 95 cannot be chosen', 
   const person = await newPerson({ premium: true });
   const playing = await listenTo(page);
   await serveTinyAudio(page);
-  await page.clock.install();
   await person.signInOn(page);
   await openSession(page, 'Winding down');
   const ruler = page.getByRole('slider', { name: 'Length' });
@@ -189,7 +188,6 @@ test('Scenario 19: offline offers captions, a broken download caches nothing, an
 test('a sitting that the app is killed in keeps its seconds', async ({ page, newPerson }) => {
   const person = await newPerson();
   await serveTinyAudio(page);
-  await page.clock.install();
   await person.signInOn(page);
   await openSession(page, dailyReset.title);
   await playUntilItCounts(page);

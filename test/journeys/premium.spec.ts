@@ -77,7 +77,6 @@ test('a trial that the server missed starts on reconnecting, then renews, is can
 });
 
 test('premium holds offline until its time, and then ends by itself', async ({ page, newPerson }) => {
-  await page.clock.install();
   await (await newPerson()).signInOn(page);
   await page.goto('/paywall');
   await tap(page, 'Start 7-day free trial');

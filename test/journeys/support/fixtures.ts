@@ -3,6 +3,7 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 
 import { startTestServer, type TestServer } from '@/test/server/testServer';
 
+import { clock } from './clock';
 import { createLeakWatch } from './leakWatch';
 import { createPerson, type Person, type PersonOptions } from './person';
 import { serveSite } from './site';
@@ -25,7 +26,7 @@ interface WorkerFixtures {
 export const test = base.extend<Fixtures, WorkerFixtures>({
   server: [
     async ({}, provide) => {
-      const server = await startTestServer();
+      const server = await startTestServer({ clock });
       await provide(server);
       await server.stop();
     },
@@ -57,6 +58,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     const phones: Page[] = [];
     await provide(async (options) => {
       const context = await browser.newContext(options);
+      await context.clock.install({ time: clock.now() });
       await leakWatch.watch(context);
       const phone = await context.newPage();
       phone.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));

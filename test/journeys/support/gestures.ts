@@ -2,10 +2,12 @@
 import { shiftDay } from '@middlewater/core/days';
 import { expect, type Page } from '@playwright/test';
 
+import { clock } from './clock';
+
 export type Role = Parameters<Page['getByRole']>[0];
 
 /** The phones of these tests keep UTC. */
-export const daysAgo = (count: number) => shiftDay(new Date().toISOString().slice(0, 10), -count);
+export const daysAgo = (count: number) => shiftDay(clock.now().toISOString().slice(0, 10), -count);
 
 /** A string is the whole name. A row's name includes its subtitle, so match that with a pattern. */
 export const tap = (phone: Page, name: string | RegExp, role: Role = 'button') =>

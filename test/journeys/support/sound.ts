@@ -34,6 +34,13 @@ export const serveTinyAudio = (phone: Page) =>
 
 /** A phone is installed with its three sounds. A browser must have fetched them before it goes offline. */
 export const bundleLoaded = (phone: Page) =>
-  phone.waitForFunction(
-    () => performance.getEntriesByType('resource').filter(({ name }) => name.endsWith('.m4a')).length >= 3,
-  );
+  phone.waitForFunction(() => {
+    let loaded = 0;
+    // Playwright's clock empties `performance.getEntries()`, but an observer still gets them.
+    return new Promise((resolve) =>
+      new PerformanceObserver((list) => {
+        loaded += list.getEntries().filter(({ name }) => name.endsWith('.m4a')).length;
+        if (loaded >= 3) resolve(true);
+      }).observe({ type: 'resource', buffered: true }),
+    );
+  });
