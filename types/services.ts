@@ -9,9 +9,12 @@ import type { Documents } from './documents';
 import type { Reminders, TimePickerProps } from './reminders';
 import type { Cryptography, KeyValueStore, SecretStore } from './storage';
 
+export type HourCycle = 12 | 24;
+
 export interface Clock {
   now(): Date;
   timeZone(): string;
+  hourCycle(): HourCycle;
 }
 
 /** Starts listening, and returns the function that stops it. */

@@ -10,6 +10,7 @@ import { useToday } from '@/components/data/useToday';
 import { KeptCard } from '@/components/practice/KeptCard';
 import { NewestFirst } from '@/components/practice/NewestFirst';
 import { useDrafts } from '@/components/practice/useDrafts';
+import { useHourCycle } from '@/components/time/useHourCycle';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
@@ -27,6 +28,7 @@ const openChain = (day: Day) => router.push(`/chain/${day}`);
 export function ChainsScreen() {
   const store = useRecordStore();
   const chains = useRecords('chain-analyses');
+  const hourCycle = useHourCycle();
   const { underWay, keep } = useDrafts('chains');
   const isEmpty = useHistoryLoaded() && chains.length + underWay.size === 0;
   return (
@@ -56,7 +58,7 @@ export function ChainsScreen() {
             key={key}
             noun="chain analysis"
             title={formatDay(data.date, 'full')}
-            subtitle={`Written ${formatMoment(data.completedAt)}`}
+            subtitle={`Written ${formatMoment(data.completedAt, hourCycle)}`}
             warning="Its answers will go from all your phones. Your diary card stays."
             onDelete={() => store?.remove('chain-analyses', key)}
           >

@@ -1,5 +1,6 @@
 // How much the chosen days hold, and what each file makes of it.
 import { useSyncStatus } from '@/components/data/useSyncStatus';
+import { useHourCycle } from '@/components/time/useHourCycle';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
@@ -22,13 +23,14 @@ interface Props {
 
 export function Contents(counts: Props) {
   const { problem, lastSyncedAt } = useSyncStatus();
+  const hourCycle = useHourCycle();
   return (
     <Column gap="lg">
       {counts.entries > 0 ? <Entries {...counts} /> : <NoEntries {...counts} />}
       {problem && lastSyncedAt !== null && (
         <Notice
           icon="cloud-offline-outline"
-          message={`Export works offline. Changes made on another phone since ${formatMoment(lastSyncedAt)} may be missing.`}
+          message={`Export works offline. Changes made on another phone since ${formatMoment(lastSyncedAt, hourCycle)} may be missing.`}
         />
       )}
     </Column>

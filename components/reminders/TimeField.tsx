@@ -1,18 +1,20 @@
-// A time of day, written as the phone's language writes it. A tap opens the system's picker.
+// A time of day. A tap opens the system's picker.
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/components/shell/ServicesContext';
+import { useHourCycle } from '@/components/time/useHourCycle';
 import { Icon } from '@/components/ui/Icon';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/components/ui/theme';
 import { radius, space } from '@/constants/spacing';
-import { formatTime } from '@/services/reminders/timeOfDay';
+import { formatTime } from '@/services/wording';
 import type { TimePickerProps } from '@/types/reminders';
 
 export function TimeField(field: Omit<TimePickerProps, 'onClose'>) {
   const { TimePicker } = useServices();
+  const hourCycle = useHourCycle();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
@@ -23,7 +25,7 @@ export function TimeField(field: Omit<TimePickerProps, 'onClose'>) {
       >
         <Icon name="time-outline" ink="green" size={20} />
         <Text variant="strong" ink="green" fill>
-          Every day at {formatTime(field.value)}
+          Every day at {formatTime(field.value, hourCycle)}
         </Text>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} ink="green" size={18} />
       </Press>

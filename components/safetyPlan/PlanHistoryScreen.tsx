@@ -5,6 +5,7 @@ import { useHistoryOnShow } from '@/components/data/useHistoryOnShow';
 import { useRecordStore } from '@/components/data/useRecordStore';
 import { CardPart } from '@/components/diary/editor/CardPart';
 import { useServices } from '@/components/shell/ServicesContext';
+import { useHourCycle } from '@/components/time/useHourCycle';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
@@ -43,6 +44,7 @@ export function PlanHistoryScreen() {
 function Version({ version }: { version: Replaced<'safety-plan'> }) {
   const store = useRecordStore();
   const { crypto } = useServices();
+  const hourCycle = useHourCycle();
   const leave = useLeave();
   const restore = useAction(async () => {
     if (!store) return;
@@ -51,7 +53,7 @@ function Version({ version }: { version: Replaced<'safety-plan'> }) {
     leave();
   });
   return (
-    <CardPart title="Replaced version" hint={`Saved ${formatMoment(version.updatedAt)}`}>
+    <CardPart title="Replaced version" hint={`Saved ${formatMoment(version.updatedAt, hourCycle)}`}>
       {planParts
         .filter((part) => version.data[part].length > 0)
         .map((part) => (

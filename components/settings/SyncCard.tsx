@@ -8,6 +8,7 @@ import { useSessionState } from '@/components/data/useSessionState';
 import { useSyncNow } from '@/components/data/useSyncNow';
 import { useSyncStatus } from '@/components/data/useSyncStatus';
 import { useWatched } from '@/components/data/useWatched';
+import { useHourCycle } from '@/components/time/useHourCycle';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Inline } from '@/components/ui/Layout';
@@ -22,6 +23,7 @@ import { describeRefusals, describeSync } from '@/services/settings/syncWords';
 export function SyncCard() {
   const store = useRecordStore();
   const status = useSyncStatus();
+  const hourCycle = useHourCycle();
   const needsCode = useSessionState((state) => state.needsCode);
   const refusals = useWatched(store?.state, () =>
     store && status.refused > 0 ? describeRefusals(store) : '',
@@ -29,7 +31,7 @@ export function SyncCard() {
   const syncNow = useSyncNow();
   const [hasTried, setTried] = useState(false);
   const sync = useAction(() => syncNow().then(() => setTried(true)));
-  const { title, detail, isSettled } = describeSync(status, needsCode);
+  const { title, detail, isSettled } = describeSync(status, needsCode, hourCycle);
   useAnnouncement(hasTried && !sync.busy ? title : null);
 
   return (

@@ -7,6 +7,7 @@ import { KeptCard } from '@/components/practice/KeptCard';
 import { NewestFirst } from '@/components/practice/NewestFirst';
 import { SkillAnswers } from '@/components/practice/SkillAnswers';
 import { useDrafts } from '@/components/practice/useDrafts';
+import { useHourCycle } from '@/components/time/useHourCycle';
 import { Section } from '@/components/ui/Section';
 import { deletePractice } from '@/services/practice/deletePractice';
 import { answersIn, describePlace } from '@/services/practice/draft';
@@ -25,6 +26,7 @@ function describeRatings({ helpfulness, intensityBefore, intensityAfter }: Pract
 
 export function PastPractices({ skill }: { skill: Skill }) {
   const store = useRecordStore();
+  const hourCycle = useHourCycle();
   const practices = useRecords('practices').filter(({ data }) => data.skillId === skill.id);
   return (
     <Section title="Past practices">
@@ -33,7 +35,7 @@ export function PastPractices({ skill }: { skill: Skill }) {
           <KeptCard
             key={key}
             noun="practice"
-            title={formatMoment(data.completedAt ?? data.startedAt)}
+            title={formatMoment(data.completedAt ?? data.startedAt, hourCycle)}
             subtitle={describeRatings(data)}
             warning="Its answers will go from all your phones, and it will no longer count towards mastery."
             onDelete={() => (store ? deletePractice(store, key) : undefined)}

@@ -2,6 +2,7 @@
 import { useState, type ComponentProps } from 'react';
 
 import { useRecords } from '@/components/data/useRecords';
+import { useHourCycle } from '@/components/time/useHourCycle';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -24,6 +25,7 @@ const pageSize = 5;
 
 export function SentTickets() {
   const tickets = useRecords('tickets');
+  const hourCycle = useHourCycle();
   const [shown, setShown] = useState(pageSize);
   if (tickets.length === 0) return null;
   const newestFirst = [...tickets].sort(
@@ -40,7 +42,7 @@ export function SentTickets() {
         <Card key={key}>
           <Inline wrap spread>
             <Text variant="small" ink="muted">
-              {formatMoment(data.createdAt)}
+              {formatMoment(data.createdAt, hourCycle)}
             </Text>
             <Badge {...badges[syncState]} />
           </Inline>

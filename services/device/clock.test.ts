@@ -20,3 +20,15 @@ it('has a new zone on coming to the foreground, and within a minute otherwise', 
   jest.advanceTimersByTime(59_000);
   expect(clock.timeZone()).toBe('Asia/Seoul');
 });
+
+it.each([
+  [true, 24],
+  [false, 12],
+])(
+  "reads the phone's 24-hour switch, set to %s, on coming to the foreground",
+  (uses24hourClock, hourCycle) => {
+    getCalendars.mockReturnValue([{ uses24hourClock }]);
+    AppState.addEventListener.mock.lastCall[1]('active');
+    expect(clock.hourCycle()).toBe(hourCycle);
+  },
+);

@@ -2,6 +2,3 @@
 export const timeAsDate = (time: string) => new Date(`2020-01-01T${time}:00Z`);
 
 export const timeOfDate = (date: Date) => date.toISOString().slice(11, 16);
-
-export const formatTime = (time: string) =>
-  timeAsDate(time).toLocaleTimeString(undefined, { timeZone: 'UTC', hour: 'numeric', minute: '2-digit' });

@@ -4,10 +4,15 @@ import { isKind, type Kind } from '@middlewater/core/records/kinds';
 import type { RecordStore } from '@/services/records/store';
 import type { SyncProgress } from '@/services/sync/sync';
 import { counted, formatDay, formatMoment } from '@/services/wording';
+import type { HourCycle } from '@/types/services';
 
 type Status = SyncProgress & { pending: number; refused: number };
 
-export function describeSync({ pending, refused, problem, lastSyncedAt }: Status, needsCode: boolean) {
+export function describeSync(
+  { pending, refused, problem, lastSyncedAt }: Status,
+  needsCode: boolean,
+  hourCycle: HourCycle,
+) {
   const waiting = pending > 0 && `${counted(pending, 'change')} waiting to sync`;
   const unsettled = (title: string, detail: string) => ({
     title: waiting || title,
@@ -25,7 +30,7 @@ export function describeSync({ pending, refused, problem, lastSyncedAt }: Status
   }
   if (problem) return unsettled("Couldn't sync just now", problem.message);
   if (!lastSyncedAt) return unsettled('Bringing your history here', 'You can carry on meanwhile.');
-  const detail = `Last synced ${formatMoment(lastSyncedAt)}`;
+  const detail = `Last synced ${formatMoment(lastSyncedAt, hourCycle)}`;
   if (waiting || refused > 0) return unsettled(`${counted(refused, 'change')} couldn't sync`, detail);
   return { title: 'Everything is synced', detail, isSettled: true };
 }

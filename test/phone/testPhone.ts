@@ -1,6 +1,6 @@
 // A phone in memory, with a switch for each way that a phone fails. Its storage outlives a kill of the app.
 import { createSession } from '@/services/session/session';
-import type { DataServices } from '@/types/services';
+import type { DataServices, HourCycle } from '@/types/services';
 
 import { nodeCrypto } from './nodeCrypto';
 
@@ -22,7 +22,7 @@ export function createTestPhone(given: Partial<Pick<DataServices, 'apiUrl' | 'fe
   const keychain = new Map<string, string>();
   const online = createSignal();
   const foreground = createSignal();
-  const time = { now: () => new Date('2027-01-15T12:00:00Z'), zone: 'UTC' };
+  const time = { now: () => new Date('2027-01-15T12:00:00Z'), zone: 'UTC', hourCycle: 24 as HourCycle };
   const traffic = { read: [] as string[], written: [] as { key: string; bytes: number }[] };
   const faults = {
     offline: false,
@@ -50,7 +50,7 @@ export function createTestPhone(given: Partial<Pick<DataServices, 'apiUrl' | 'fe
     const services: DataServices = {
       apiUrl: given.apiUrl ?? 'https://api.test',
       crypto: given.crypto ?? nodeCrypto,
-      clock: { now: () => time.now(), timeZone: () => time.zone },
+      clock: { now: () => time.now(), timeZone: () => time.zone, hourCycle: () => time.hourCycle },
       whenPainted: async () => undefined,
       onOnline: online.listen,
       onForeground: foreground.listen,

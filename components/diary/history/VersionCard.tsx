@@ -3,6 +3,7 @@ import { isAnswered, labelWithUnit, valueText } from '@middlewater/core/diaryMea
 import type { DiaryEntry } from '@middlewater/core/records/diary';
 import type { ReactNode } from 'react';
 
+import { useHourCycle } from '@/components/time/useHourCycle';
 import { Divider } from '@/components/ui/Divider';
 import { Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -21,8 +22,9 @@ interface Props {
 
 export function VersionCard({ title, version: { data, updatedAt }, children }: Props) {
   const answered = useMeasures([data]).filter((measure) => isAnswered(measure, data));
+  const hourCycle = useHourCycle();
   return (
-    <CardPart title={title} hint={`Saved ${formatMoment(updatedAt)}`}>
+    <CardPart title={title} hint={`Saved ${formatMoment(updatedAt, hourCycle)}`}>
       {answered.map((measure) => (
         <Inline key={measure.id} accessible wrap spread>
           <Text>{labelWithUnit(measure)}</Text>
