@@ -174,6 +174,8 @@ test('Scenario 1: an entry saved offline late in Los Angeles is exported on its 
   await rate(west, 'Anxiety', 2);
   await saveCard(west);
 
+  // Chromium can let a request past `setOffline` as a page goes away.
+  await west.evaluate(() => void (window.fetch = () => Promise.reject(new TypeError('Offline'))));
   const storageState = await west.context().storageState({ indexedDB: true });
   await west.close();
   const east = await newPhone({ timezoneId: 'Asia/Tokyo', storageState });
