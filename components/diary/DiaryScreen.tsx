@@ -1,7 +1,7 @@
 // The Diary tab: a month's calendar and its entries.
 import { monthOf, shiftDay, type Day } from '@middlewater/core/days';
 import { monthRange, type Month } from '@middlewater/core/months';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { useRecords } from '@/components/data/useRecords';
 import { useToday } from '@/components/data/useToday';
@@ -44,6 +44,15 @@ export function DiaryScreen() {
   const latest = useRecords('diary', { from: today, to: shiftDay(today, 2) }).at(-1)?.key ?? today;
   const byDay = new Map<Day, Held<'diary'>>(entries.map((entry) => [entry.key, entry]));
 
+  // When the month changes, the calendar is painted first.
+  const list = useDeferredValue(
+    isLoaded ? (
+      <MonthEntries key={month} month={month} entries={byDay} drafted={drafted} onOpen={openEntry} />
+    ) : (
+      <Loading label="Opening your history…" />
+    ),
+  );
+
   function addToday() {
     setChosen(undefined);
     openEntry(today);
@@ -66,11 +75,7 @@ export function DiaryScreen() {
       />
       <DiaryLinks />
       <BelowTheFold>
-        {isLoaded ? (
-          <MonthEntries key={month} month={month} entries={byDay} drafted={drafted} onOpen={openEntry} />
-        ) : (
-          <Loading label="Opening your history…" />
-        )}
+        {list}
         <ReplacedDays />
         <FreeEntriesLine />
       </BelowTheFold>

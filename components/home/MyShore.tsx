@@ -1,9 +1,10 @@
 // The shore, with cairns as tall as this person's mastery has ever been.
 import { cairnsOf } from '@middlewater/core/cairns';
 import { moduleIds, type ModuleId } from '@middlewater/core/modules';
+import { useShallow } from 'zustand/react/shallow';
 
-import { useProfile } from '@/components/data/useProfile';
-import { useSummary } from '@/components/data/useSummary';
+import { useRecordStore } from '@/components/data/useRecordStore';
+import { useWatched } from '@/components/data/useWatched';
 import { modules } from '@/content/modules';
 import { skills } from '@/content/skills';
 import { counted } from '@/services/wording';
@@ -11,7 +12,12 @@ import { counted } from '@/services/wording';
 import { Shore } from './Shore';
 
 export function MyShore() {
-  const cairns = cairnsOf(useSummary(), skills, useProfile().cairns);
+  const store = useRecordStore();
+  // Every save changes the summary, and few change a cairn.
+  const readCairns = useShallow((_: void) =>
+    cairnsOf(store?.summary() ?? null, skills, store?.profile().cairns),
+  );
+  const cairns = useWatched(store?.state, readCairns);
   const stonesIn = (module: ModuleId) => cairns[module];
   const heights = moduleIds.map(
     (module) => `${modules[module].title}, ${counted(stonesIn(module), 'stone')}`,

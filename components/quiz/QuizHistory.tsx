@@ -12,6 +12,7 @@ import { useRecords } from '@/components/data/useRecords';
 import { useSummary } from '@/components/data/useSummary';
 import { useToday } from '@/components/data/useToday';
 import { useLoadedSince } from '@/components/diary/useLoadedSince';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { moduleAccents } from '@/constants/colors';
@@ -39,19 +40,21 @@ export function QuizHistory() {
         <ChartCard series={series} onSpan={setDays} />
       </Section>
       {isLoaded && (
-        <Section title="Strength by module" hint={`Right answers in the last ${days} days.`}>
-          <Card>
-            {strengthByModule(attempts, findQuestion).map(({ module, asked, right }) => (
-              <Meter
-                key={module}
-                label={modules[module].title}
-                reading={asked > 0 ? `${right} of ${asked}` : 'None asked'}
-                fraction={asked > 0 ? right / asked : 0}
-                accent={moduleAccents[module]}
-              />
-            ))}
-          </Card>
-        </Section>
+        <BelowTheFold>
+          <Section title="Strength by module" hint={`Right answers in the last ${days} days.`}>
+            <Card>
+              {strengthByModule(attempts, findQuestion).map(({ module, asked, right }) => (
+                <Meter
+                  key={module}
+                  label={modules[module].title}
+                  reading={asked > 0 ? `${right} of ${asked}` : 'None asked'}
+                  fraction={asked > 0 ? right / asked : 0}
+                  accent={moduleAccents[module]}
+                />
+              ))}
+            </Card>
+          </Section>
+        </BelowTheFold>
       )}
     </>
   );

@@ -27,26 +27,34 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       ]}
     >
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ route, label, icon }) => {
-          const chosen = state.routes[state.index]?.name === route;
-          const ink = chosen ? 'green' : 'muted';
-          return (
-            <Press
-              key={route}
-              role="tab"
-              aria-selected={chosen}
-              onPress={() => navigation.navigate(route)}
-              style={styles.tab}
-            >
-              <Icon name={chosen ? icon : `${icon}-outline`} ink={ink} />
-              <Text variant="caption" ink={ink} maxFontSizeMultiplier={1.15}>
-                {label}
-              </Text>
-            </Press>
-          );
-        })}
+        {tabs.map((tab) => (
+          <Tab
+            key={tab.route}
+            tab={tab}
+            chosen={state.routes[state.index]?.name === tab.route}
+            onOpen={navigation.navigate}
+          />
+        ))}
       </View>
     </View>
+  );
+}
+
+interface TabProps {
+  tab: (typeof tabs)[number];
+  chosen: boolean;
+  onOpen: (route: string) => void;
+}
+
+function Tab({ tab: { route, label, icon }, chosen, onOpen }: TabProps) {
+  const ink = chosen ? 'green' : 'muted';
+  return (
+    <Press role="tab" aria-selected={chosen} onPress={() => onOpen(route)} style={styles.tab}>
+      <Icon name={chosen ? icon : `${icon}-outline`} ink={ink} />
+      <Text variant="caption" ink={ink} maxFontSizeMultiplier={1.15}>
+        {label}
+      </Text>
+    </Press>
   );
 }
 
