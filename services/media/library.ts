@@ -9,6 +9,8 @@ import type { Transfer } from '@/types/audio';
 import type { Services } from '@/types/services';
 
 const bundledId = 'crisis-resilience';
+// Every meditation screen asks for all of these as it opens.
+const digests = new Map<MediaId, string>();
 
 export function createLibrary(
   { mediaCache, crypto }: Pick<Services, 'mediaCache' | 'crypto'>,
@@ -17,9 +19,9 @@ export function createLibrary(
   /** A voice is named after its cue table, so that an update never seeks in an older recording. */
   async function nameOf(id: MediaId) {
     const table = findMeditation(id)?.voice;
-    const version = table ? `.${(await crypto.digest(JSON.stringify(table))).slice(0, 12)}` : '';
+    if (table && !digests.has(id)) digests.set(id, await crypto.digest(JSON.stringify(table)));
     // iOS picks the decoder by extension.
-    return `${id}${version}.m4a`;
+    return [id, digests.get(id)?.slice(0, 12), 'm4a'].filter(Boolean).join('.');
   }
 
   async function missing(ids: readonly MediaId[] = mediaIds) {
