@@ -33,6 +33,12 @@ it('plays audio in the background on both platforms', () => {
   expect(services.map(({ $ }) => $['android:foregroundServiceType'])).toEqual(['mediaPlayback']);
 });
 
+it('links the module that pauses audio when headphones are unplugged on Android', async () => {
+  const resolve = ['expo-modules-autolinking', 'resolve', '--platform', 'android', '--json'];
+  const { stdout } = await promisify(execFile)('npx', resolve);
+  expect(stdout).toContain('app.middlewater.headphones.HeadphonesModule');
+});
+
 it('asks only for the permissions that it uses, and never for the microphone', () => {
   expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
     'NSFaceIDUsageDescription',

@@ -3,6 +3,8 @@ import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-aud
 
 import type { AudioOutput, Track, TrackStatus } from '@/types/audio';
 
+import { onUnplugged } from './headphones';
+
 // Anyone can read a lock screen, so it never names the session.
 const nowPlaying = { title: 'Quiet time', artist: 'Middlewater' };
 // A sitting paused under Crisis must take the lock screen back from the crisis meditation.
@@ -19,6 +21,7 @@ function trackOf(player: AudioPlayer): Track {
     latest = { ...present, duration: event.duration, finished: event.didJustFinish, failed: !!event.error };
     onStatus?.(latest);
   });
+  const stopWatching = onUnplugged(() => player.pause());
   return {
     listen(listener) {
       onStatus = listener;
@@ -38,6 +41,7 @@ function trackOf(player: AudioPlayer): Track {
     },
     release() {
       updates.remove();
+      stopWatching();
       // Only a pause gives the audio session back to other apps.
       player.pause();
       player.remove();
