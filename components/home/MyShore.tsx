@@ -1,4 +1,4 @@
-// The shore, with cairns as tall as this person's mastery has ever been.
+// The shore, with cairns that have grown with this person's mastery.
 import { cairnsOf } from '@middlewater/core/cairns';
 import { moduleIds, type ModuleId } from '@middlewater/core/modules';
 import { useShallow } from 'zustand/react/shallow';

@@ -271,6 +271,18 @@ describe.each([
     expect(phone.entry()).toEqual(synced('second'));
   });
 
+  test('for every write, a long queue is not raced through', async () => {
+    const [phone] = await phonesWithStuckRecords();
+    for (const date of eachDay(lastDays(20, today))) await phone.write('waiting', { date });
+    await phone.sync.whenIdle();
+    phone.faults.offline = false;
+    phone.line.tamper = ({ method }, pass) => (method === 'PUT' ? fail() : pass());
+    phone.line.requests.length = 0;
+    await phone.launch();
+    await phone.sync.whenIdle();
+    expect(phone.line.requests.filter((request) => request.startsWith('PUT'))).toHaveLength(8);
+  });
+
   test('for everything, a sync costs one write and one pull', async () => {
     const [phone] = await phonesWithStuckRecords();
     phone.line.tamper = fail;

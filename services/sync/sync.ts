@@ -26,6 +26,8 @@ interface Connection {
 }
 
 const retryMs = 15_000;
+// After this many, untried writes wait for the timer, so that phones do not flood a server that can't write.
+const failuresAtAStretch = 8;
 
 const asProblem = (error: unknown) =>
   error instanceof ApiError || error instanceof StoreError
@@ -92,20 +94,25 @@ export function createSync(store: RecordStore, { send, serverLeadMs }: Connectio
     state.setState({ lastSyncedAt: now, firstDownload: null, problem: null });
   }
 
-  async function round() {
+  async function round(mayFailAgain: boolean) {
     // Without a cursor, the pull after a write could not tell that the server was restored in between.
     const failure = exchange.bookmark().cursor === null ? null : await push();
     await catchUp();
-    if (toSend().some(({ write }) => !placeInLine.has(write))) isWanted = true;
+    const hasUntried = toSend().some(({ write }) => !placeInLine.has(write));
+    if (hasUntried && (!failure || mayFailAgain)) isWanted = true;
     else await exchange.keepTotals();
     if (failure) throw failure;
   }
 
   async function runWhileWanted() {
     state.setState({ syncing: true });
+    let failures = 0;
     do {
       isWanted = false;
-      await round().catch((error: unknown) => state.setState({ problem: asProblem(error) }));
+      await round(failures + 1 < failuresAtAStretch).catch((error: unknown) => {
+        failures += 1;
+        state.setState({ problem: asProblem(error) });
+      });
     } while (isWanted && !isStopped);
     running = undefined;
     state.setState({ syncing: false });
