@@ -82,6 +82,17 @@ test('a full diary and the future bar only days that have not been begun', async
   expect(barriers(false)).toEqual([null, null]);
 });
 
+test('a draft waits for the totals, since saving it would count against the free limit', async () => {
+  const phone = await offlinePhone();
+  await phone.store.exchange.absorb([pulled('diary', '2026-01-01', entryFor('2026-01-01'))]);
+  write(phone, today, strongUrge);
+  await phone.store.local.flush();
+  await phone.launch();
+  expect(barrierTo(phone.store, today, today, false)).toBe('loading');
+  await phone.store.whenWhole();
+  expect(barrierTo(phone.store, today, today, false)).toBeNull();
+});
+
 test('a draft outlives a kill with its base, and each save works the flag out again', async () => {
   const phone = await offlinePhone();
   write(phone, today, strongUrge);

@@ -91,6 +91,10 @@ test('a draft survives Crisis, leaving and a reload, and can be discarded', asyn
   await tap(page, "Add today's entry");
   await tap(page, 'Save');
   await see(page, 'Rate one thing or write a few words');
+  await type(page, 'Note', ' ');
+  await expect(page.getByText('Rate one thing')).toBeHidden();
+  await tap(page, 'Save');
+  await see(page, 'Rate one thing or write a few words');
   await type(page, 'Note', 'Half a thought about work');
   await rate(page, 'Joy', 2);
   await tap(page, "I'm struggling");

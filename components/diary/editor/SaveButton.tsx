@@ -26,7 +26,10 @@ export function SaveButton({ date }: { date: Day }) {
     closes: true,
   });
 
+  const [attempts, setAttempts] = useState(0);
+
   function save() {
+    setAttempts((count) => count + 1);
     void run();
     // It would cover the check-in's call buttons.
     Keyboard.dismiss();
@@ -34,7 +37,7 @@ export function SaveButton({ date }: { date: Day }) {
 
   return (
     <>
-      {!!problem && <Reason date={date} message={problem} />}
+      {!!problem && <Reason key={attempts} date={date} message={problem} />}
       <Button label="Save" busy={busy && mayWait} onPress={save} />
     </>
   );
