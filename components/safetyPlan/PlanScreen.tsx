@@ -1,7 +1,8 @@
-// The safety plan to read and act on. Reasons for living come first, then the six steps.
+// The safety plan to read and act on. The emergency call and reasons for living come first, then the six steps.
 import { itemsOf, planParts } from '@middlewater/core/safetyPlan';
 import { StyleSheet } from 'react-native';
 
+import { CallButton } from '@/components/crisis/CallButton';
 import { Lifelines } from '@/components/crisis/Lifelines';
 import { useHelpNumbers } from '@/components/crisis/useHelpNumbers';
 import { useToday } from '@/components/data/useToday';
@@ -38,6 +39,7 @@ export function PlanScreen() {
       subtitle={howToUsePlan}
       closingLine="You might give a copy to someone you trust."
     >
+      <CallButton name={numbers.emergencyName} number={numbers.emergencyNumber} accent="red" />
       <PlanHistoryLink when="unseen" />
       {hasReasons && reasons}
       {steps.map((part) => (

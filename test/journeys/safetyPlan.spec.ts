@@ -69,6 +69,7 @@ test('write a plan, then call a contact from Crisis offline', async ({ page, new
   await tap(page, 'My pet', 'checkbox');
   await tap(page, 'Done');
   await see(page, 'Start at the top');
+  await expect(page.getByRole('button', { name: 'Call 911' }).first()).toBeInViewport({ ratio: 1 });
   await inspect(page, 'plan');
 
   const [file] = await Promise.all([page.waitForEvent('download'), tap(page, 'Share as a PDF')]);
