@@ -32,10 +32,10 @@ export function Plot({ series, place }: { series: Series; place: number }) {
   );
 }
 
-/** Behind a weekly line, the days are faint. */
+/** Behind a weekly line, the days are lighter. */
 export const dayDotOf = (series: Series) =>
   isDrawnByWeek(series)
-    ? { strokeWidth: 3.5, opacity: 0.3 }
+    ? { strokeWidth: 3.5, opacity: 0.65 }
     : { strokeWidth: series.readings.length > 7 ? 5.5 : 8 };
 
 function Marks({ series, width }: { series: Series; width: number }) {

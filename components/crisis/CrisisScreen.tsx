@@ -1,7 +1,6 @@
 // Crisis, and the check-in that a diary card can open. People come first, then ways to get through.
 import type { CrisisEvent } from '@middlewater/core/records/activity';
 import { router, type Href } from 'expo-router';
-import { useWindowDimensions } from 'react-native';
 
 import { useRecordStore } from '@/components/data/useRecordStore';
 import { useToday } from '@/components/data/useToday';
@@ -13,6 +12,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge } from '@/components/ui/useIsTextLarge';
 import { notMonitored } from '@/content/checkIn';
 import { disclaimer } from '@/content/disclaimer';
 import { promptFor } from '@/services/crisis/prompt';
@@ -33,8 +33,9 @@ export function CrisisScreen() {
   // Behind the app lock there is no store, and the cause is as private as the entry.
   const checkIn = useRecordStore() && opened;
   const { isMedical, title, subtitle } = promptFor(checkIn, useToday());
-  // In large text the soft line would push the call buttons out of view, so it follows them.
-  const isTextLarge = useWindowDimensions().fontScale > 1.3;
+  // In large text the soft line and a failed save would push the call buttons out of view, so they follow them.
+  const isTextLarge = useIsTextLarge();
+  const unsaved = <Problem message={checkIn?.unsaved} />;
 
   function open(href: Href, choice: CrisisEvent['choice']) {
     router.push(href);
@@ -43,7 +44,7 @@ export function CrisisScreen() {
 
   const footer = (
     <>
-      <Problem message={checkIn?.unsaved} />
+      {!isTextLarge && unsaved}
       <OkayButton followsSave={!!opened} onLeave={() => choose('okay')} />
     </>
   );
@@ -58,6 +59,7 @@ export function CrisisScreen() {
     >
       <Lifelines numbers={numbers} emergencyFirst={isMedical} />
       {isTextLarge && <Text ink="muted">{subtitle}</Text>}
+      {isTextLarge && unsaved}
       <Notice message={notMonitored} icon="eye-off-outline" accent="muted" />
       <RowGroup>
         <PlanRow />

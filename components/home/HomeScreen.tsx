@@ -7,6 +7,7 @@ import { PremiumBadge } from '@/components/premium/PremiumBadge';
 import { QuizCard } from '@/components/quiz/QuizCard';
 import { SuggestedSkill } from '@/components/skills/SuggestedSkill';
 import { Screen } from '@/components/ui/Screen';
+import { useIsTextLarge } from '@/components/ui/useIsTextLarge';
 import { formatDay } from '@/services/wording';
 
 import { MyShore } from './MyShore';
@@ -15,12 +16,15 @@ import { SyncNotices } from './SyncNotices';
 
 export function HomeScreen() {
   const { displayName } = useProfile();
+  // Beside a large greeting, the badge would break the name in two.
+  const isTextLarge = useIsTextLarge();
   return (
     <Screen
       kind="tab"
       title={`Hello, ${displayName}`}
       subtitle={formatDay(useToday(), 'long')}
-      action={<PremiumBadge />}
+      above={isTextLarge && <PremiumBadge />}
+      action={!isTextLarge && <PremiumBadge />}
       closingLine="One small thing is enough for today."
     >
       <SyncNotices />

@@ -24,7 +24,7 @@ export function CountrySheet({ chosen, onPick, ...sheet }: Props) {
           <Row
             key={lines.region}
             title={lines.country}
-            subtitle={`${lines.lineName ?? 'Crisis line'} ${lines.crisisLine}`}
+            subtitle={`${lines.lineName ?? 'Crisis line'} ${lines.crisisLine.replaceAll(' ', '\u00A0')}`}
             trailing={lines === chosen && <Icon name="checkmark-circle" ink="green" />}
             onPress={() => onPick(lines)}
           />

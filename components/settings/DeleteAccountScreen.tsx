@@ -52,7 +52,7 @@ export function DeleteAccountScreen() {
   return (
     <Screen
       title="Are you sure?"
-      subtitle={`The account of ${email} will be gone for good.`}
+      subtitle={`Your account (${email}) will be gone for good.`}
       above={<StepBar step={2} of={2} accent="red" />}
       onBack={() => setStep('warning')}
       closingLine="Crisis lines and crisis skills still work without an account."

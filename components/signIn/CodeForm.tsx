@@ -49,7 +49,7 @@ export function CodeForm({ email, submitLabel, accent, onVerified }: Props) {
         value={code}
         onChangeText={type}
         error={resent ? undefined : verify.problem}
-        hint="It can take a minute. It may be in your spam folder."
+        hint="The email can take a minute, and may be in your spam folder."
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

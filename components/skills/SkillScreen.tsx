@@ -70,7 +70,7 @@ function Detail({ skill, practices }: { skill: Skill; practices: number }) {
       {!isOpen && (
         <Notice
           accent="violet"
-          message="Practising this skill takes Premium. What you wrote is still yours to read or delete."
+          message="Practising this skill needs Premium. What you wrote is still yours to read or delete."
         />
       )}
       <UnfinishedPractice skill={skill} showsAnswers={!isOpen} />

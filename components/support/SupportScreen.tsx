@@ -19,7 +19,7 @@ export function SupportScreen() {
     <Screen title="Priority support" subtitle="For anything about the app or your account.">
       <Notice
         icon="help-buoy-outline"
-        message="This is not for emergencies, and nobody reads it straight away. If you need help now, use the blue button at the top."
+        message={`This is not for emergencies, and nobody reads it straight away. If you need help now, tap "I'm struggling".`}
       />
       {may(support) ? (
         <TicketForm />

@@ -11,6 +11,7 @@ import { Press } from './Press';
 import { SliderTrack } from './SliderTrack';
 import { Text } from './Text';
 import { useColors } from './theme';
+import { useIsTextLarge } from './useIsTextLarge';
 
 const stops = Array.from({ length: highestRating + 1 }, (_, stop) => stop);
 const strengthWords = ['None', 'Slight', 'Mild', 'Moderate', 'Strong', 'Extreme'];
@@ -36,7 +37,9 @@ export function RatingSlider({
 }: Props) {
   const colors = useColors();
   const { haptics } = useServices();
+  const isTextLarge = useIsTextLarge();
   const rated = value !== undefined;
+  const isClearable = rated && !!onClear;
   const word = rated ? words[value] : 'Not rated';
 
   function rate(next: number) {
@@ -44,18 +47,23 @@ export function RatingSlider({
     onChange(next);
   }
   const reading = (
-    <Text variant={rated ? 'label' : 'small'} ink={rated ? accent : 'muted'} aria-hidden>
+    <Text
+      variant={rated ? 'label' : 'small'}
+      ink={rated ? accent : 'muted'}
+      aria-hidden
+      style={isTextLarge && !isClearable && styles.asTallAsClear}
+    >
       {word}
     </Text>
   );
 
   return (
     <View>
-      <View style={styles.header}>
+      <View style={[styles.header, isTextLarge && styles.stacked]}>
         <Text variant="strong" aria-hidden>
           {label}
         </Text>
-        {rated && onClear ? (
+        {isClearable ? (
           <Press aria-label={`Clear ${label}`} onPress={onClear} style={styles.clear}>
             {reading}
             <Icon name="close-circle-outline" size={18} />
@@ -94,6 +102,9 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     minHeight: size.touch,
   },
+  // Left to wrap, a short word would jump up beside the label and move the track from under the thumb.
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-start', paddingTop: space.sm },
+  asTallAsClear: { minHeight: size.touch },
   clear: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   track: { flexDirection: 'row', minHeight: size.touch, borderRadius: radius.round },
   stop: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },

@@ -34,7 +34,11 @@ export function Segments<Value>({ label: name, options, value: chosen, onChange 
           ]}
         >
           {locked && <Icon name="lock-closed" size={12} />}
-          <Text variant="label" ink={value === chosen ? 'text' : 'muted'} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="label"
+            ink={value === chosen ? 'text' : 'muted'}
+            maxFontSizeMultiplier={options.length > 2 ? 1.3 : 2}
+          >
             {label}
           </Text>
         </Press>

@@ -82,7 +82,7 @@ test("own fields are filled in, stand in the week's grid, and keep their history
   await tap(page, 'Go back');
   await tap(page, 'My diary card');
   await tap(page, 'Bring back Hours slept');
-  await see(page, 'Hours slept is on your card');
+  await see(page, 'Added to your card: Hours slept');
   await expect
     .poll(async () => (await person.stored('diary-fields')).map(({ retired }) => retired))
     .toEqual([false, false, false]);

@@ -30,4 +30,4 @@ export function YesOrNo({ label, value, onChange, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ answers: { width: 3 * size.touch } });
+const styles = StyleSheet.create({ answers: { minWidth: 3 * size.touch } });

@@ -27,7 +27,7 @@ export function SpareFields({ action, fields, ...heading }: Props) {
   const adding = useAction(async (field: FieldDesign) => {
     if (!store) return;
     await saveField(store, clock, field);
-    showToast(`${field.label} is on your card`);
+    showToast(`Added to your card: ${field.label}`);
   });
   if (fields.length === 0) return null;
   return (
