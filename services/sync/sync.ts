@@ -98,8 +98,8 @@ export function createSync(store: RecordStore, { send, serverLeadMs }: Connectio
     // Without a cursor, the pull after a write could not tell that the server was restored in between.
     const failure = exchange.bookmark().cursor === null ? null : await push();
     await catchUp();
-    const hasUntried = toSend().some(({ write }) => !placeInLine.has(write));
-    if (hasUntried && (!failure || mayFailAgain)) isWanted = true;
+    const goesNow = (write: QueuedWrite) => !failure || (mayFailAgain && !placeInLine.has(write));
+    if (toSend().some(({ write }) => goesNow(write))) isWanted = true;
     else await exchange.keepTotals();
     if (failure) throw failure;
   }

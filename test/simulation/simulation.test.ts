@@ -34,8 +34,22 @@ test.each([1, 2])(
   },
 );
 
+const on = (phone, ...actions) => actions.map((action) => ({ do: action, phone, subject: 0 }));
+
+test('a write that once failed follows straight after those that a restore put ahead of it', async () => {
+  const steps = [
+    ...on(2, 'save'),
+    ...on(1, 'openEditor'),
+    ...on(2, 'signOutAndIn'),
+    ...on(1, 'sync', 'save'),
+    ...on(0, 'save'),
+    { do: 'carry', phone: 1, fate: 'loginPage' },
+    { do: 'restore', predatesAccount: false },
+  ];
+  await expect(playHistory(backend, steps)).resolves.toBeUndefined();
+});
+
 test('after a restore, every tombstone of one deletion is sent again, though they share its id', async () => {
-  const on = (phone, ...actions) => actions.map((action) => ({ do: action, phone, subject: 0 }));
   const steps = [
     ...on(1, 'save', 'sync'),
     ...on(2, 'save', 'sync', 'remove'),
