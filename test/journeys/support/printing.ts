@@ -1,7 +1,7 @@
 // Shared files, and printing a PDF's page as a phone would.
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { tap } from './gestures';
 
@@ -14,9 +14,9 @@ export async function share(phone: Page, button: string) {
 export async function countPages(printer: Page, content: string, format: 'A4' | 'Letter', name: string) {
   await printer.setContent(content);
   const path = process.env.PICTURES && `${process.env.PICTURES}/${name}-${format}.pdf`;
-  return (await printer.pdf({ format, path })).toString('latin1').match(/\/Type\s*\/Page\b/g).length;
+  return (await printer.pdf({ format, path })).toString('latin1').match(/\/Type\s*\/Page\b/g)?.length;
 }
 
 /** The cells of a table's row, by its heading. */
-export const cellsOf = (part, name: string) =>
+export const cellsOf = (part: Locator, name: string) =>
   part.getByRole('rowheader', { name, exact: true }).locator('..').getByRole('cell');
