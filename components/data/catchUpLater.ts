@@ -8,7 +8,8 @@ let changedAt = 0;
 function catchUpIfPaused() {
   const waitMs = changedAt + pauseMs - performance.now();
   if (waitMs > 0) return void setTimeout(catchUpIfPaused, waitMs);
-  startTransition(() => behind.forEach((catchUp) => catchUp()));
+  // React joins these into one render. Given them all in one call, it warns of tearing, which useWatched prevents.
+  for (const catchUp of behind) startTransition(catchUp);
   behind.clear();
 }
 

@@ -48,6 +48,15 @@ test('a screen out of sight catches up once changes have paused, and again after
   expect(shown()).toBe(4);
 });
 
+test('many hidden watchers catch up without a warning from React', async () => {
+  const warn = jest.spyOn(console, 'warn');
+  const watchers = Array.from({ length: 20 }, () => watchCounter({ isInFront: false }));
+  for (const { count } of watchers) count();
+  await wait(1000);
+  expect(watchers.map(({ shown }) => shown())).toEqual(watchers.map(() => 1));
+  expect(warn).not.toHaveBeenCalled();
+});
+
 test('a screen that comes to the front does not wait for the pause', () => {
   const { shown, count, comeToFront } = watchCounter({ isInFront: false });
   count();
