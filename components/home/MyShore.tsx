@@ -1,12 +1,11 @@
 // The shore, with cairns that have grown with this person's mastery.
-import { cairnsOf } from '@middlewater/core/cairns';
 import { moduleIds, type ModuleId } from '@middlewater/core/modules';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useRecordStore } from '@/components/data/useRecordStore';
 import { useWatched } from '@/components/data/useWatched';
 import { modules } from '@/content/modules';
-import { skills } from '@/content/skills';
+import { cairnsIn } from '@/services/practice/cairns';
 import { counted } from '@/services/wording';
 
 import { Shore } from './Shore';
@@ -14,9 +13,7 @@ import { Shore } from './Shore';
 export function MyShore() {
   const store = useRecordStore();
   // Every save changes the summary, and few change a cairn.
-  const readCairns = useShallow((_: void) =>
-    cairnsOf(store?.summary() ?? null, skills, store?.profile().cairns),
-  );
+  const readCairns = useShallow((_: void) => cairnsIn(store));
   const cairns = useWatched(store?.state, readCairns);
   const stonesIn = (module: ModuleId) => cairns[module];
   const heights = moduleIds.map(

@@ -53,8 +53,7 @@ export const mayOpenDay = (store: RecordStore, date: Day, premium: boolean) =>
 /** What stands between the person and a day's card, once that day's month has been read. */
 export function barrierTo(store: RecordStore, date: Day, today: Day, premium: boolean) {
   if (!store.summary()) return 'loading';
-  if (isBegun(store, date)) return null;
-  if (date > today) return 'future';
+  if (date > today && !isBegun(store, date)) return 'future';
   return mayOpenDay(store, date, premium) ? null : 'full';
 }
 

@@ -1,7 +1,7 @@
 // What signing out would cost.
 import type { PlanItem } from '@middlewater/core/safetyPlan';
 
-import { isUnderWay, type Draft } from '@/services/practice/draft';
+import { draftsName, isUnderWay, type Drafts } from '@/services/practice/draft';
 import type { LocalValues } from '@/services/records/localValues';
 import { counted } from '@/services/wording';
 
@@ -10,8 +10,8 @@ const isPlanPart = (name: string) => name.startsWith('plan-drafts/');
 /** A local value with "draft" in its name is one. Practices, chain analyses and plan parts keep several in one. */
 export function countDrafts(local: LocalValues) {
   const names = local.names();
-  const unfinished = ['unfinished-practices', 'unfinished-chains'].flatMap((name) =>
-    Object.values(local.get<Record<string, Draft>>(name) ?? {}),
+  const unfinished = [draftsName('practices'), draftsName('chains')].flatMap((name) =>
+    Object.values(local.get<Drafts>(name) ?? {}),
   );
   const planItems = names
     .filter(isPlanPart)
